@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { TYPOGRAPHY, type TextVariant } from '@/constants/typography';
+import { useColors } from '@/hooks/useColors';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: TextProps): ReactElement {
+  const colors = useColors();
+  // An explicit alignment keeps a right-to-left name in line with its left-to-right neighbours.
+  const textAlign = align ?? 'left';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign, flexShrink: 1 }, style]}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { TextLink } from '@/components/TextLink';
+import { SCREEN_MARGIN, SIZE, SPACING } from '@/constants/spacing';
+import { useColors } from '@/hooks/useColors';
+
+interface BannerProps {
+  icon: IconName;
+  message: string;
+  isAccent?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ icon, message, isAccent = false, action }: BannerProps): ReactElement {
+  const colors = useColors();
+  const color = isAccent ? 'onAccent' : 'textOnInverse';
+  return (
+    <View role="status" style={[styles.banner, { backgroundColor: isAccent ? colors.accent : colors.overlay }]}>
+      <Icon name={icon} size={14} color={color} />
+      <Text variant="chip" color={color} style={styles.message}>
+        {message}
+      </Text>
+      {action && <TextLink {...action} variant="chip" color={color} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    zIndex: 1,
+    minHeight: SIZE.banner,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  message: { flex: 1, paddingVertical: SPACING.xs },
+  // The touch target is taller than the banner, and overflows it evenly.
+  action: { maxWidth: '50%', marginVertical: (SIZE.banner - SIZE.touchTarget) / 2 },
+});
