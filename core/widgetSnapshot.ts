@@ -38,7 +38,7 @@ export type WidgetItem = z.infer<typeof widgetItemSchema>;
 export type WidgetFigures = z.infer<typeof widgetFiguresSchema>;
 export type WidgetSnapshot = z.infer<typeof widgetSnapshotSchema>;
 
-export const APP_URL = 'pacelight://';
+export const APP_URL = 'pacelight:///';
 
 /** What the widgets show while no snapshot is stored. */
 export const NOT_CONNECTED_SNAPSHOT: WidgetSnapshot = {

@@ -1,0 +1,13 @@
+const APP_GROUPS_KEY = 'com.apple.security.application-groups';
+
+/** @type {import('@bacons/apple-targets/app.plugin').ConfigFunction} */
+module.exports = (config) => ({
+  type: 'widget',
+  name: 'PacelightWidget',
+  displayName: 'Pacelight',
+  // WidgetSnapshot.swift derives the App Group from this suffix.
+  bundleIdentifier: '.widget',
+  // containerBackground requires iOS 17.
+  deploymentTarget: '17.0',
+  entitlements: { [APP_GROUPS_KEY]: config.ios.entitlements[APP_GROUPS_KEY] },
+});
