@@ -1,4 +1,5 @@
 import type { AlertSettings } from './alerts';
+import type { Entitlement, PurchaseReference } from './billing';
 
 export interface RedditTokens {
   accessToken: string;
@@ -26,6 +27,8 @@ export interface Backend {
     options: { includeCustomToken: boolean },
   ): Promise<RedditTokens & { customToken?: string }>;
   revokeToken(refreshToken: string): Promise<void>;
+  /** Verifies `purchase`, if given, and the user's known purchases. A refused purchase gives a `BillingError`. */
+  verifyPurchase(purchase: PurchaseReference | null): Promise<Entitlement>;
   deleteAccount(): Promise<void>;
   fetchAlertSettings(): Promise<AlertSettings | null>;
   saveAlertSettings(settings: AlertSettings): Promise<void>;

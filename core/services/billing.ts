@@ -22,6 +22,38 @@ export interface Product {
 export type PurchaseOutcome = 'purchased' | 'cancelled' | 'pending';
 export type RestoreOutcome = 'restored' | 'nothingToRestore';
 
+export interface PurchaseReference {
+  store: 'appStore' | 'playStore';
+  /** Apple's original transaction id, or Google's purchase token. */
+  token: string;
+}
+
+export type BillingErrorReason =
+  /** The store cannot be reached, or does not offer the plans. */
+  | 'storeUnavailable'
+  /** The store did not answer in time. The purchase may still complete. */
+  | 'timeout'
+  /** The store declined the payment, or the device does not allow purchases. */
+  | 'declined'
+  | 'purchaseFailed'
+  /** The backend could not be asked, or could not ask the store. The next sync retries a paid purchase. */
+  | 'unverified'
+  | 'otherLogin'
+  | 'unknownPurchase'
+  /** There is no connected Firebase user, or the user disconnected during the operation. */
+  | 'notConnected';
+
+export class BillingError extends Error {
+  override readonly name = 'BillingError';
+  readonly reason: BillingErrorReason;
+
+  constructor(reason: BillingErrorReason, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.reason = reason;
+  }
+}
+
+/** A method that uses the store or the backend rejects with a `BillingError`, and leaves the entitlement as it was. */
 export interface Billing {
   getProducts(): Promise<Product[]>;
   purchaseProduct(productId: string): Promise<PurchaseOutcome>;

@@ -1,0 +1,9 @@
+import Storage from 'expo-sqlite/kv-store';
+import { getReactNativePersistence, type Persistence, type ReactNativeAsyncStorage } from 'firebase/auth';
+
+// The package's React Native build exports this function, but its type declarations omit it.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}
+
+export const phonePersistence: Persistence = getReactNativePersistence(Storage);
