@@ -1,4 +1,11 @@
-import { signInAnonymously, signInWithCustomToken, signOut, type User, type UserCredential } from 'firebase/auth';
+import {
+  signInAnonymously,
+  signInWithCustomToken,
+  signOut,
+  type Auth,
+  type User,
+  type UserCredential,
+} from 'firebase/auth';
 import { doc, getDoc, setDoc, type DocumentReference } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 
@@ -13,11 +20,18 @@ import type { FirebaseClients } from './createFirebaseClients';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
+/** Calls `createClients` at the first use, because Firebase Auth requests its stored user as soon as it starts. */
 export function createBackend(
-  { auth, functions, firestore }: FirebaseClients,
+  createClients: () => FirebaseClients,
   { timeoutMs = DEFAULT_TIMEOUT_MS }: { timeoutMs?: number } = {},
 ): Backend {
+  let clients: FirebaseClients | undefined;
   let signOutCount = 0;
+
+  function getClients(): FirebaseClients {
+    clients ??= createClients();
+    return clients;
+  }
 
   // The SDK's own timeouts leave out the refresh of the ID token that precedes a request.
   async function runRequest<Result>(name: string, sendRequest: () => Promise<Result>): Promise<Result> {
@@ -33,11 +47,13 @@ export function createBackend(
     name: Name,
     data: Callables[Name]['request'],
   ): Promise<Callables[Name]['response']> {
+    const { functions } = getClients();
     const callable = httpsCallable<typeof data, Callables[Name]['response']>(functions, name, { timeout: timeoutMs });
     return runRequest(name, async () => (await callable(data)).data);
   }
 
   async function getUser(): Promise<User | null> {
+    const { auth } = getClients();
     await auth.authStateReady();
     return auth.currentUser;
   }
@@ -48,10 +64,11 @@ export function createBackend(
   }
 
   /** The SDK cannot cancel a sign-in, so one that completes after `signOut` is undone. */
-  function runSignIn(signIn: () => Promise<UserCredential | null>): Promise<void> {
+  function runSignIn(signIn: (auth: Auth) => Promise<UserCredential | null>): Promise<void> {
+    const { auth } = getClients();
     const initialSignOutCount = signOutCount;
     return runRequest('Sign-in', async () => {
-      const credential = await signIn();
+      const credential = await signIn(auth);
       if (signOutCount !== initialSignOutCount) {
         if (credential?.user === auth.currentUser) {
           await signOut(auth);
@@ -66,16 +83,16 @@ export function createBackend(
     if (userId === null) {
       throw new RequestError('forbidden', 'alertSettings needs a connected Firebase user');
     }
-    return doc(firestore, 'alertSettings', userId) as DocumentReference<AlertSettings>;
+    return doc(getClients().firestore, 'alertSettings', userId) as DocumentReference<AlertSettings>;
   }
 
   return {
     getUserId,
-    ensureUser: () => runSignIn(async () => ((await getUser()) ? null : signInAnonymously(auth))),
-    signInWithCustomToken: (customToken) => runSignIn(() => signInWithCustomToken(auth, customToken)),
+    ensureUser: () => runSignIn(async (auth) => ((await getUser()) ? null : signInAnonymously(auth))),
+    signInWithCustomToken: (customToken) => runSignIn((auth) => signInWithCustomToken(auth, customToken)),
     signOut() {
       signOutCount += 1;
-      return signOut(auth);
+      return signOut(getClients().auth);
     },
     exchangeCode: (code, verifier) => callFunction('exchangeCode', { code, verifier }),
     refreshAccessToken: (refreshToken, { includeCustomToken }) =>
