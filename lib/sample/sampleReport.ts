@@ -1,0 +1,62 @@
+import type { ReportBreakdown, ReportQuery, ReportRow } from '@/core/adsApi';
+import { getAccountDate, getDayEndMs, getDayStartMs, listWindowDates } from '@/core/dates';
+import { sumMetrics } from '@/core/metrics';
+
+import { listHourlyMetrics, type SampleDay } from './hourlyMetrics';
+import type { SampleAccount } from './sampleAccount';
+
+const ROW_KEYS = {
+  campaign: 'campaignId',
+  adGroup: 'adGroupId',
+  ad: 'adId',
+  date: 'date',
+  hour: 'hourStartMs',
+  community: 'community',
+} as const satisfies Record<ReportBreakdown, keyof ReportRow>;
+
+/** Day boundaries take several Intl calls each, which are slow on Hermes. */
+const daysByZoneAndDate = new Map<string, SampleDay>();
+
+function getSampleDay(date: string, timeZone: string): SampleDay {
+  const key = `${timeZone} ${date}`;
+  const day = daysByZoneAndDate.get(key) ?? {
+    startMs: getDayStartMs(date, timeZone),
+    endMs: getDayEndMs(date, timeZone),
+  };
+  daysByZoneAndDate.set(key, day);
+  return day;
+}
+
+function listHourlyRows(sample: SampleAccount, { window, entity }: ReportQuery, nowMs: number): ReportRow[] {
+  const { timeZone } = sample.account;
+  const today = getAccountDate(new Date(nowMs), timeZone);
+  const ads = sample.ads.filter((ad) => !entity || [ad.campaignId, ad.adGroupId, ad.id].includes(entity.id));
+  return listWindowDates(window)
+    .filter((date) => date <= today)
+    .flatMap((date) =>
+      ads.flatMap((ad) =>
+        listHourlyMetrics(ad, getSampleDay(date, timeZone), sample.startedAtMs, nowMs).map((metrics) => ({
+          ...metrics,
+          date,
+          campaignId: ad.campaignId,
+          adGroupId: ad.adGroupId,
+          adId: ad.id,
+        })),
+      ),
+    );
+}
+
+export function createSampleReport(sample: SampleAccount, query: ReportQuery, nowMs: number): ReportRow[] {
+  const rowKeys = query.breakdowns.map((breakdown) => ROW_KEYS[breakdown]);
+  const groups = new Map<string, ReportRow[]>();
+  for (const row of listHourlyRows(sample, query, nowMs)) {
+    const groupKey = rowKeys.map((key) => row[key]).join(' ');
+    const group = groups.get(groupKey) ?? [];
+    group.push(row);
+    groups.set(groupKey, group);
+  }
+  return [...groups.values()].map((rows) => ({
+    ...Object.fromEntries(rowKeys.map((key) => [key, rows[0]?.[key]])),
+    ...sumMetrics(rows),
+  }));
+}
