@@ -33,12 +33,22 @@ export function sumMetricsByKey<Row extends Metrics>(
   return Object.fromEntries(totals);
 }
 
-/** Today's or another range's totals for one account. A missing id has no activity. */
+/** One account's totals for a range. A missing id has no activity. */
 export interface AccountMetrics {
   /** Includes archived and unlisted entities. */
   total: Metrics;
   byCampaignId: Record<string, Metrics>;
   byAdGroupId: Record<string, Metrics>;
+}
+
+export function sumAccountMetrics(
+  rows: readonly (Metrics & { campaignId?: string; adGroupId?: string })[],
+): AccountMetrics {
+  return {
+    total: sumMetrics(rows),
+    byCampaignId: sumMetricsByKey(rows, (row) => row.campaignId),
+    byAdGroupId: sumMetricsByKey(rows, (row) => row.adGroupId),
+  };
 }
 
 export function getCtrPct({ clicks, impressions }: Metrics): number | null {

@@ -37,6 +37,10 @@ export function hasErrorCode(error: unknown, ...codes: RequestErrorCode[]): erro
   return error instanceof RequestError && codes.includes(error.code);
 }
 
+export function assertNotAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new RequestError('aborted', 'signal is aborted');
+}
+
 const USER_MESSAGES: Record<RequestErrorCode, string> = {
   network: 'Couldn’t reach Reddit. Check your connection and try again.',
   timeout: 'Reddit took too long to answer. Try again.',
