@@ -1,0 +1,15 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+/** Returns the prefix of every query of one account, or of the login when `accountId` is null. */
+export function getScopeKey(accountId: string | null): readonly string[] {
+  return accountId === null ? ['login'] : ['account', accountId];
+}
+
+export function getQueryAccountId([scope, accountId]: QueryKey): string | null {
+  return scope === 'account' && typeof accountId === 'string' ? accountId : null;
+}
+
+/** Hourly activity is large and feeds only a running check. Other scopes hold no `Dated` values. */
+export function isPersisted([scope, , name]: QueryKey): boolean {
+  return scope === 'login' || (scope === 'account' && name !== 'activity');
+}
