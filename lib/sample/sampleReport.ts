@@ -1,18 +1,10 @@
-import type { ReportBreakdown, ReportQuery, ReportRow } from '@/core/adsApi';
+import type { ReportQuery, ReportRow } from '@/core/adsApi';
 import { getAccountDate, getDayEndMs, getDayStartMs, listWindowDates } from '@/core/dates';
 import { sumMetrics } from '@/core/metrics';
+import { REPORT_ROW_KEYS } from '@/lib/reddit/reportBreakdowns';
 
 import { listHourlyMetrics, type SampleDay } from './hourlyMetrics';
 import type { SampleAccount } from './sampleAccount';
-
-const ROW_KEYS = {
-  campaign: 'campaignId',
-  adGroup: 'adGroupId',
-  ad: 'adId',
-  date: 'date',
-  hour: 'hourStartMs',
-  community: 'community',
-} as const satisfies Record<ReportBreakdown, keyof ReportRow>;
 
 /** Day boundaries take several Intl calls each, which are slow on Hermes. */
 const daysByZoneAndDate = new Map<string, SampleDay>();
@@ -47,7 +39,7 @@ function listHourlyRows(sample: SampleAccount, { window, entity }: ReportQuery, 
 }
 
 export function createSampleReport(sample: SampleAccount, query: ReportQuery, nowMs: number): ReportRow[] {
-  const rowKeys = query.breakdowns.map((breakdown) => ROW_KEYS[breakdown]);
+  const rowKeys = query.breakdowns.map((breakdown) => REPORT_ROW_KEYS[breakdown]);
   const groups = new Map<string, ReportRow[]>();
   for (const row of listHourlyRows(sample, query, nowMs)) {
     const groupKey = rowKeys.map((key) => row[key]).join(' ');
