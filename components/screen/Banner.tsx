@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
 import { SCREEN_MARGIN, SIZE, SPACING } from '@/constants/spacing';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 
 interface BannerProps {
@@ -16,6 +18,8 @@ interface BannerProps {
 
 export function Banner({ icon, message, isAccent = false, action }: BannerProps): ReactElement {
   const colors = useColors();
+  const isFocused = useIsFocused();
+  useAnnouncement(isFocused && !isAccent ? message : null);
   const color = isAccent ? 'onAccent' : 'textOnInverse';
   return (
     <View role="status" style={[styles.banner, { backgroundColor: isAccent ? colors.accent : colors.overlay }]}>

@@ -18,6 +18,8 @@ interface ListScreenProps<Item> extends ScreenProps, ListProps<Item> {
   listFooter?: ReactNode;
   /** Shown in place of the rows when `data` is empty: a skeleton, an empty state or an error state. */
   placeholder?: ReactNode;
+  /** Stays in view below the list. */
+  footer?: ReactNode;
 }
 
 export function ListScreen<Item>({
@@ -29,6 +31,7 @@ export function ListScreen<Item>({
   listHeader,
   listFooter,
   placeholder,
+  footer,
   ...listProps
 }: ListScreenProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -49,6 +52,7 @@ export function ListScreen<Item>({
         ListFooterComponent={listFooter ? <View style={styles.listFooter}>{listFooter}</View> : null}
         ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
       />
+      {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
     </Screen>
   );
 }
@@ -56,5 +60,6 @@ export function ListScreen<Item>({
 const styles = StyleSheet.create({
   listHeader: { gap: CARD_GAP, paddingBottom: CARD_GAP },
   listFooter: { gap: CARD_GAP, paddingTop: CARD_GAP },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: CARD_GAP },
   placeholder: { flexGrow: 1, gap: CARD_GAP },
 });

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/screen/Banner';
+import { useAppState, useRuntime } from '@/contexts/ServicesContext';
+import { formatLastUpdated } from '@/core/dateFormat';
+import { useIsOffline, useIsSample } from '@/hooks/useSession';
+import { reportFailure } from '@/lib/runtime/runtime';
+import { exitSampleMode } from '@/lib/session/endSession';
 
 export interface DataStatusProps {
   /** When the oldest data on the screen was fetched. */
@@ -11,12 +16,39 @@ export interface DataStatusProps {
   onRefresh?: () => Promise<unknown>;
 }
 
-export function StatusBanner({ hasRefreshFailed, onRefresh }: DataStatusProps): ReactElement | null {
+export function StatusBanner({ updatedAtMs, hasRefreshFailed, onRefresh }: DataStatusProps): ReactElement | null {
+  const runtime = useRuntime();
+  const isSample = useIsSample();
+  const isOffline = useIsOffline();
+  const isThrottled = useAppState((state) => state.isThrottled);
+
+  function appendLastUpdated(status: string): string {
+    if (!updatedAtMs) return status;
+    const { clock, settings } = runtime.services;
+    return `${status} · Last updated ${formatLastUpdated(updatedAtMs, clock.getCurrentTime().getTime(), settings.locale)}`;
+  }
+
+  function connectAccount(): void {
+    void reportFailure(runtime, exitSampleMode(runtime, { shouldSignIn: true }));
+  }
+
+  if (isSample) {
+    return (
+      <Banner
+        isAccent
+        icon="eye"
+        message="Sample data"
+        action={{ label: 'Connect account', onPress: connectAccount }}
+      />
+    );
+  }
+  if (isOffline) return <Banner icon="wifi-off" message={appendLastUpdated('Offline')} />;
+  if (isThrottled) return <Banner icon="clock" message="Slow to respond · Waiting for Reddit" />;
   if (!hasRefreshFailed) return null;
   return (
     <Banner
       icon="alert-circle"
-      message="Couldn’t refresh"
+      message={appendLastUpdated('Couldn’t refresh')}
       action={onRefresh && { label: 'Retry', onPress: onRefresh }}
     />
   );
