@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import type { Backend } from '@/core/services/backend';
 import { BillingError, FREE_ENTITLEMENT, type Billing, type Entitlement } from '@/core/services/billing';
 import type { Clock, Database } from '@/core/services/platform';
@@ -33,7 +35,8 @@ export function createEntitlementVerifier({
 }: VerifierDependencies): EntitlementVerifier {
   const listeners = new Set<(entitlement: Entitlement) => void>();
   let loginGeneration = 0;
-  let previousVerification: Promise<unknown> = Promise.resolve();
+  // One verification runs at a time, so that an older response cannot replace a newer one.
+  const enqueueVerification = pLimit(1);
 
   async function getEntitlement(): Promise<Entitlement> {
     const generation = loginGeneration;
@@ -70,16 +73,10 @@ export function createEntitlementVerifier({
     isDue: async () => isVerificationDue(await readStoredValue(database, CACHED_ENTITLEMENT), clock.getCurrentTime()),
     createVerifyToken() {
       const generation = loginGeneration;
-      // One verification runs at a time, so that an older response cannot replace a newer one.
-      return (token) => {
-        const verification = previousVerification.then(() => verifyAndCache(token, generation));
-        previousVerification = Promise.allSettled([verification]);
-        return verification;
-      };
+      return (token) => enqueueVerification(() => verifyAndCache(token, generation));
     },
     async clearEntitlement() {
       loginGeneration += 1;
-      previousVerification = Promise.resolve();
       await deleteStoredValue(database, CACHED_ENTITLEMENT);
       await notifyListeners();
     },

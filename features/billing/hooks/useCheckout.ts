@@ -32,9 +32,6 @@ function useStoreMutation<Input>(
   const { showToast } = useToast();
 
   return useMutation({
-    // By default, a mutation made offline waits and runs later, when the user no longer expects a payment sheet.
-    networkMode: 'always',
-    gcTime: 0,
     async mutationFn(input: Input) {
       await ensureBackendUser(runtime).catch((cause: unknown) => {
         throw new BillingError('notConnected', 'The Firebase user could not be restored', { cause });
