@@ -1,0 +1,1 @@
+export { EditSheet as default } from '@/features/editing/components/EditSheet';

@@ -1,0 +1,1 @@
+export { TurnOnSheet as default } from '@/features/editing/components/TurnOnSheet';

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/Notice';
+import { describeRequestError } from '@/core/requestError';
+import { useRefresh } from '@/hooks/useRefresh';
+
+import type { AmountEditor } from '../hooks/useAmountEditor';
+import type { HolderSpend } from '../hooks/useHolderSpend';
+import { AmountFieldRow } from './AmountFieldRow';
+
+export function AmountForm({ editor, spend }: { editor: AmountEditor; spend: HolderSpend }): ReactElement {
+  const { fieldStates, failure, setFieldText } = editor;
+  const { refreshScreen } = useRefresh();
+  const hasLifetimeBudget = fieldStates.some(({ field }) => field === 'lifetimeBudgetMicro');
+
+  return (
+    <>
+      {failure && <Notice tone="danger" icon="alert-circle" title={failure.title} message={failure.reason} isAlert />}
+      {hasLifetimeBudget && spend.lifetimeSpendError && (
+        <Notice
+          tone="warning"
+          icon="alert-triangle"
+          title="Couldn’t load the spend so far"
+          message={describeRequestError(spend.lifetimeSpendError)}
+          action={{ label: 'Try again', onPress: refreshScreen }}
+          isAlert
+        />
+      )}
+      {fieldStates.map((fieldState, index) => (
+        <AmountFieldRow
+          key={fieldState.field}
+          fieldState={fieldState}
+          isPrimary={index === 0}
+          spend={spend}
+          onChangeText={(text) => setFieldText(fieldState.field, text)}
+        />
+      ))}
+    </>
+  );
+}
