@@ -20,11 +20,12 @@ async function runCleanupSteps(runtime: Runtime, steps: Promise<void>[]): Promis
 
 function deleteLoginState(runtime: Runtime): Promise<void> {
   const { alerts, backend, billing, database, keychain, widgetStore } = runtime.services;
+  // Firebase signs out only after its start-up request, which can hang on a bad connection.
+  void reportFailure(runtime, backend.signOut());
   return runCleanupSteps(runtime, [
     billing.clearEntitlement(),
     deleteLoginData(database),
     deleteTokens(keychain),
-    backend.signOut(),
     alerts.setBackgroundCheckEnabled(false),
     alerts.dismissNotifications(),
     widgetStore.clearSnapshot(),
