@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, TextInput, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/Text';
@@ -24,7 +24,7 @@ export function AmountInput({ fieldState, isPrimary, onChangeText, style }: Amou
   const colors = useColors();
   const { currency } = useSelectedAccount();
   const symbol = getCurrencySymbol(currency, useServices().settings.locale);
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
 
   const variant = isPrimary ? 'detailAmount' : 'metric';
