@@ -120,6 +120,7 @@ export function createControls(state: SimulatorState): SimulatorControls {
       const account = logins.getAccount(accountId);
       account.isFunded = isFunded ?? account.isFunded;
       Object.assign(account.fields, fields);
+      account.entities.CAMPAIGN.forEach((campaign) => updateDeliveryIntervals(campaign, getNowMs()));
     },
     addRecords(entityId, records) {
       const { login, entity } = logins.getEntity(entityId);

@@ -13,7 +13,7 @@ function createCreative({ type, headline }: Post, imageUrl: string): object {
   const image = { media: { type: 'URL', url: imageUrl } };
   switch (type) {
     case 'IMAGE':
-      return { type, headline, destination: DESTINATION, image, thumbnail: null };
+      return { type, headline, destination: DESTINATION, image };
     case 'VIDEO': {
       const video = { media: { type: 'URL', url: 'https://example.com/video.mp4' } };
       return { type, headline, destination: DESTINATION, video, thumbnail: image };

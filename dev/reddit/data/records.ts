@@ -47,14 +47,15 @@ function computeRecord(delivery: Delivery, point: CurvePoint, hourMs: number): H
   const spend = round(delivery.dailySpendMicro * point.spendShare);
   const expectedClicks = spend / delivery.cpcMicro;
   const { communities } = delivery;
+  // The square favors the first communities. The index past the last one is delivery outside any targeted community.
+  const communityIndex = floor(point.communityNoise * point.communityNoise * (communities.length + 1));
   return {
     hourMs,
     spend,
     impressions: ceil(expectedClicks / delivery.clickRate),
     clicks: floor(expectedClicks + point.clickNoise),
     conversions: floor(expectedClicks * delivery.conversionRate + point.conversionNoise),
-    // The square favors the first communities. The index past the last one is delivery outside any targeted community.
-    community: communities[floor(point.communityNoise * point.communityNoise * (communities.length + 1))],
+    community: communityIndex < communities.length ? communities[communityIndex] : undefined,
   };
 }
 
@@ -104,6 +105,7 @@ export function updateDeliveryIntervals(entity: Entity, nowMs: number): void {
   for (const ad of entity.account.ads) {
     if (![ad, ad.adGroup, ad.campaign].includes(entity)) continue;
     const canDeliver =
+      ad.account.isFunded &&
       isSwitchedOn(ad) &&
       [ad, ad.adGroup, ad.campaign].every((item) => getSettledStatus(item, nowMs).effective_status === 'ACTIVE');
     const openInterval = ad.deliveryIntervals.find(({ endMs }) => endMs > nextHourMs);

@@ -50,9 +50,8 @@ function logRequest(state: SimulatorState, request: Request): LoggedRequest {
 
 /** Calls `handle` unless `rule` prevents the request from being applied. Null resets the connection. */
 function computeReply(rule: FaultRule | undefined, policy: QuotaPolicy, url: URL, handle: () => Reply): Reply | null {
-  switch (rule?.type) {
-    case undefined:
-      return handle();
+  if (!rule) return handle();
+  switch (rule.type) {
     case 'connectionReset':
       return null;
     case 'rateLimit':

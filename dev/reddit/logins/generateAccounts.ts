@@ -12,7 +12,7 @@ const MARKETS = [
   { currency: 'AUD', time_zone_id: 'Australia/Adelaide', microPerUsd: 1.6e6 },
   { currency: 'CAD', time_zone_id: 'America/Toronto', microPerUsd: 1.4e6 },
   { currency: 'USD', time_zone_id: 'Asia/Kolkata', microPerUsd: 1e6 },
-  { currency: 'USD', time_zone_id: null, microPerUsd: 1e6 },
+  { currency: 'USD', time_zone_id: 'UTC', microPerUsd: 1e6 },
 ];
 
 const AGENCY_BUSINESSES = ['Northlight Media', 'Northlight Europe', 'Northlight Performance', 'Northlight Studio'];
