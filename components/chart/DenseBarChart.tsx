@@ -13,7 +13,9 @@ interface DenseBarChartProps {
   /** The accessible name, such as "Spend by hour". */
   label: string;
   bars: readonly { value: number; spokenLabel: string }[];
-  /** With null, the last bar is highlighted. */
+  /** Bars after it, such as future hours, cannot be selected. Defaults to the last bar. */
+  lastSelectableIndex?: number;
+  /** With null, the last selectable bar is highlighted. */
   selectedIndex: number | null;
   /** Receives null when the selected bar is tapped again. */
   onSelect: (index: number | null) => void;
@@ -25,6 +27,7 @@ interface DenseBarChartProps {
 export function DenseBarChart({
   label,
   bars,
+  lastSelectableIndex,
   selectedIndex,
   onSelect,
   startLabel,
@@ -34,7 +37,7 @@ export function DenseBarChart({
   const haptics = useHaptics();
   const [width, setWidth] = useState(1);
   const [indexBeforeTouch, setIndexBeforeTouch] = useState<number | null>(null);
-  const lastIndex = bars.length - 1;
+  const lastIndex = lastSelectableIndex ?? bars.length - 1;
   const activeIndex = selectedIndex ?? lastIndex;
 
   const clampIndex = (index: number): number => Math.max(0, Math.min(lastIndex, index));

@@ -60,6 +60,6 @@ export function ListScreen<Item>({
 const styles = StyleSheet.create({
   listHeader: { gap: CARD_GAP, paddingBottom: CARD_GAP },
   listFooter: { gap: CARD_GAP, paddingTop: CARD_GAP },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: CARD_GAP },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: CARD_GAP, gap: SPACING.xs },
   placeholder: { flexGrow: 1, gap: CARD_GAP },
 });

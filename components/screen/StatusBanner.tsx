@@ -3,18 +3,12 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/screen/Banner';
 import { useAppState, useRuntime } from '@/contexts/ServicesContext';
 import { formatLastUpdated } from '@/core/dateFormat';
+import type { DataStatus } from '@/hooks/useDataStatus';
 import { useIsOffline, useIsSample } from '@/hooks/useSession';
 import { reportFailure } from '@/lib/runtime/runtime';
 import { exitSampleMode } from '@/lib/session/endSession';
 
-export interface DataStatusProps {
-  /** When the oldest data on the screen was fetched. */
-  updatedAtMs?: number | null;
-  /** True when the screen shows cached data because the last refresh failed. */
-  hasRefreshFailed?: boolean;
-  /** Enables pull to refresh and the banner's retry. */
-  onRefresh?: () => Promise<unknown>;
-}
+export type DataStatusProps = Partial<DataStatus>;
 
 export function StatusBanner({ updatedAtMs, hasRefreshFailed, onRefresh }: DataStatusProps): ReactElement | null {
   const runtime = useRuntime();

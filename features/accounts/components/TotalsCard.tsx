@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { TextLink } from '@/components/TextLink';
+import { SPACING } from '@/constants/spacing';
+import { useServices } from '@/contexts/ServicesContext';
+import type { AccountCheck, CheckProgress } from '@/core/accountCheck';
+import { formatMoney } from '@/core/money';
+import { sumSpendByCurrency } from '@/features/accounts/core/accountTotals';
+import type { DataStatus } from '@/hooks/useDataStatus';
+import { useFormatters } from '@/hooks/useFormatters';
+
+const MAX_LARGE_TOTAL_COUNT = 2;
+
+interface TotalsCardProps {
+  checks: readonly AccountCheck[];
+  progress: CheckProgress;
+  dataStatus: DataStatus;
+}
+
+export function TotalsCard({ checks, progress, dataStatus }: TotalsCardProps): ReactElement {
+  const { locale } = useServices().settings;
+  const formatters = useFormatters();
+  const { checkedSummaries, pendingCount, failedCount, hasAllItems } = progress;
+  const totals = sumSpendByCurrency(checks);
+  const isPartial = checkedSummaries.length < checks.length;
+  const itemCounts = checkedSummaries.map(({ value }) => value.needsYouItems.length).filter((count) => count > 0);
+  const itemCount = itemCounts.reduce((sum, count) => sum + count, 0);
+
+  function describeCoverage(): string {
+    if (!isPartial && dataStatus.updatedAtMs !== null) {
+      return `Updated ${formatters.formatLastUpdated(dataStatus.updatedAtMs)}${hasAllItems && itemCount === 0 ? '. Nothing needs you.' : ''}`;
+    }
+    const coverage = `${formatters.formatCount(checkedSummaries.length)} of ${formatters.formatCountedNoun(checks.length, 'account')}`;
+    return `Partial total: ${coverage} checked${pendingCount > 0 ? ' so far' : ''}`;
+  }
+
+  const linkProps = { variant: 'secondaryStrong', color: 'accentOnInverse', style: styles.link } as const;
+  return (
+    <Card variant="inverse" style={styles.card}>
+      <Text role="heading" variant="sectionLabel" color="textOnInverseSecondary">
+        Spent today, all accounts
+      </Text>
+      <View style={styles.amounts}>
+        {totals.map(({ currency, spendMicro }) => (
+          <Text
+            key={currency}
+            variant={totals.length > MAX_LARGE_TOTAL_COUNT ? 'statistic' : 'screenTitle'}
+            color="textOnInverse"
+          >
+            {formatMoney(spendMicro, currency, locale)}
+          </Text>
+        ))}
+        {totals.length === 0 && pendingCount > 0 && <Skeleton isOnInverse width={150} height={30} />}
+      </View>
+      <Text variant="secondary" color="textOnInverseSecondary">
+        {describeCoverage()}
+      </Text>
+      <View style={styles.links}>
+        {itemCount > 0 && (
+          <TextLink
+            {...linkProps}
+            icon="chevron-right"
+            label={`${formatters.formatCountedNoun(itemCount, 'item')} ${itemCount === 1 ? 'needs' : 'need'} you in ${formatters.formatCountedNoun(itemCounts.length, 'account')}`}
+            onPress={() => router.dismissTo({ pathname: '/needs-you', params: { scope: 'all' } })}
+          />
+        )}
+        {failedCount > 0 && pendingCount === 0 && (
+          <TextLink {...linkProps} icon="refresh-cw" label="Try again" onPress={dataStatus.onRefresh} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, paddingBottom: SPACING.md },
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.lg },
+  link: { flexShrink: 1, marginTop: -SPACING.sm, marginBottom: -SPACING.sm },
+});

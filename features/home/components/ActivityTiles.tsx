@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Pressable } from '@/components/Pressable';
+import { CARD_GAP, SPACING } from '@/constants/spacing';
+import { getDayPhrase } from '@/core/dayPhrase';
+import { countRunningCampaigns } from '@/core/displayStatus';
+import { mapLoadable, type Loadable } from '@/core/loadable';
+import { sumMetrics } from '@/core/metrics';
+import type { DailyPoint } from '@/core/trend';
+import { Statistic } from '@/features/home/components/Statistic';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useStructure } from '@/hooks/useStructure';
+
+const MIN_TILE_WIDTH = 120;
+
+export function ActivityTiles({ dailyTotals }: { dailyTotals: Loadable<DailyPoint[]> }): ReactElement {
+  const formatters = useFormatters();
+  const structure = useStructure();
+  const { fontScale } = useWindowDimensions();
+  const tileStyle = { flexGrow: 1, flexBasis: MIN_TILE_WIDTH * fontScale };
+
+  const dayPhrase = dailyTotals.status === 'ready' ? getDayPhrase(dailyTotals, formatters) : 'today';
+  const clicks = mapLoadable(dailyTotals, (days) => ({
+    text: formatters.formatShortCount(sumMetrics(days.slice(-1)).clicks),
+  }));
+  const running = mapLoadable(structure, ({ campaigns }, { fetchedAtMs }) => {
+    const runningCount = countRunningCampaigns(campaigns, fetchedAtMs);
+    return { text: formatters.formatCount(runningCount), unit: runningCount === 1 ? 'campaign' : 'campaigns' };
+  });
+
+  return (
+    <View style={styles.tiles}>
+      <View style={tileStyle}>
+        <Card style={styles.tile}>
+          <Statistic label={`Clicks ${dayPhrase}`} figure={clicks} />
+        </Card>
+      </View>
+      <Pressable onPress={() => router.navigate('/campaigns')} style={tileStyle}>
+        <Card style={styles.tile}>
+          <Statistic label="Running" figure={running} />
+          <View style={styles.chevron}>
+            <Icon name="chevron-right" color="textTertiary" />
+          </View>
+        </Card>
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+  tile: { flexGrow: 1, paddingVertical: SPACING.md },
+  // Level with the label, so that the count and its unit have the tile's whole width on a small phone.
+  chevron: { position: 'absolute', top: SPACING.md, right: SPACING.md },
+});
