@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DetailHeader } from '@/components/screen/headers';
+import { ScrollScreen } from '@/components/screen/ScrollScreen';
+import { SectionLabel } from '@/components/SectionLabel';
+import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { CARD_GAP, RADIUS } from '@/constants/spacing';
+import { useAccountToday, useSelectedAccount } from '@/contexts/SelectedAccountContext';
+import { getDayStartMs } from '@/core/dates';
+import { getUnexpiredFigures, type WidgetSnapshot } from '@/core/widgetSnapshot';
+import { useAccountSummary } from '@/hooks/useAccountSummary';
+import { useDataStatus } from '@/hooks/useDataStatus';
+import { useIsPro } from '@/hooks/useSession';
+
+import { useWidgetSnapshot } from '../hooks/useWidgetSnapshot';
+import { HOME_WIDGET_HEIGHT, HomeWidgetPreview } from './HomeWidgetPreview';
+import { LockWidgetPreview } from './LockWidgetPreview';
+
+const IS_ANDROID = Platform.OS === 'android';
+const HOME_INSTRUCTIONS = IS_ANDROID
+  ? 'Touch and hold your home screen, tap Widgets, find Pacelight, and drag a size into place.'
+  : 'Touch and hold your home screen, tap Edit or +, add a widget, and search for Pacelight. Needs iOS 17 or later.';
+const LOCK_INSTRUCTIONS = 'Touch and hold your lock screen, tap Customize, tap the widget area, and choose Pacelight.';
+
+function Instructions({ title, text }: { title: string; text: string }): ReactElement {
+  return (
+    <Card>
+      <Text variant="rowTitle">{title}</Text>
+      <Text variant="secondary" color="textSecondary">
+        {text}
+      </Text>
+    </Card>
+  );
+}
+
+function WidgetPreviews({ snapshot }: { snapshot: WidgetSnapshot }): ReactElement {
+  const { timeZone } = useSelectedAccount();
+  // Figures expire at the account's midnight, which is also when its date changes and renders this again.
+  const today = useAccountToday();
+  const figures = today ? getUnexpiredFigures(snapshot, getDayStartMs(today, timeZone)) : null;
+  const content = { figures, message: snapshot.message };
+
+  return (
+    <>
+      <SectionLabel>Home screen</SectionLabel>
+      <HomeWidgetPreview {...content} size="medium" />
+      <HomeWidgetPreview {...content} size="small" />
+      <Instructions title="Add to your home screen" text={HOME_INSTRUCTIONS} />
+      {!IS_ANDROID && (
+        <>
+          <SectionLabel>Lock screen</SectionLabel>
+          <LockWidgetPreview {...content} />
+          <Instructions title="Add to your lock screen" text={LOCK_INSTRUCTIONS} />
+        </>
+      )}
+    </>
+  );
+}
+
+export function WidgetsScreen(): ReactElement {
+  const isPro = useIsPro();
+  const snapshot = useWidgetSnapshot();
+  // The snapshot is written from this summary, so loading it keeps the previews current.
+  const dataStatus = useDataStatus([useAccountSummary()]);
+
+  return (
+    <ScrollScreen header={<DetailHeader backLabel="Settings" />} {...dataStatus}>
+      <Text role="heading" variant="screenTitle">
+        Widgets
+      </Text>
+      <Text color="textSecondary">
+        Today’s spend and what needs you, for the account you have open. They update when you open Pacelight and after
+        each background check.
+      </Text>
+      {!isPro && <Button label="Get widgets with Pro" icon="lock" onPress={() => router.push('/paywall')} />}
+      {snapshot ? (
+        <WidgetPreviews snapshot={snapshot} />
+      ) : (
+        <SkeletonGroup label="Loading widgets" style={{ gap: CARD_GAP }}>
+          <Skeleton width={96} height={18} />
+          <Skeleton height={HOME_WIDGET_HEIGHT} radius={RADIUS.spendCard} />
+          <Skeleton width={HOME_WIDGET_HEIGHT} height={HOME_WIDGET_HEIGHT} radius={RADIUS.spendCard} />
+        </SkeletonGroup>
+      )}
+    </ScrollScreen>
+  );
+}
