@@ -54,8 +54,8 @@ export async function fetchAds(
 }
 
 /**
- * Reddit cannot filter by `delivery_status`, where a hold or a rejection may be the only sign of itself. One page of
- * the ads that could have such a status is therefore read in parallel with the filtered list.
+ * A hold or a rejection may appear only in `delivery_status`, by which Reddit cannot filter. The first page of unpaused
+ * ads is therefore read in parallel with the filtered list.
  */
 export async function fetchFlaggedAds(
   sendRequest: SendRequest,

@@ -1,7 +1,7 @@
 import type { ConfiguredStatus, EffectiveStatus, ReviewStatus } from '@/core/entities';
 
 /** Reddit's status fields. Each is an open enum. */
-export interface StatusFields {
+interface StatusFields {
   configured_status?: string | null;
   effective_status?: string | null;
   delivery_status?: (string | null)[] | null;

@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 /** A numeric id is invalid, because `JSON.parse` has already rounded one of 19 digits. */
@@ -10,12 +9,18 @@ export const optionalTextSchema = z
   .nullish()
   .transform((text) => text?.trim() || null);
 
-const TIME_WITH_OFFSET_PATTERN = /[T ]\d.*(?:Z|[+-]\d\d(?::?\d\d)?)$/;
+const TIMESTAMP_PATTERN = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:\.(\d+))?(?:Z|([+\u2212-])(\d\d):?(\d\d)?)$/;
 
-/** Returns null unless `text` is an ISO timestamp with an offset, whose minus sign can be U+2212. */
+/**
+ * Returns null unless `text` is an ISO timestamp with an offset, whose minus sign can be U+2212. The text is rewritten
+ * in the one form that every engine must parse, which is several times faster than a general parser.
+ */
 export function parseInstantMs(text: string | null | undefined): number | null {
-  const asciiText = text?.replaceAll('\u2212', '-') ?? '';
-  const instantMs = TIME_WITH_OFFSET_PATTERN.test(asciiText) ? parseISO(asciiText).getTime() : NaN;
+  const match = TIMESTAMP_PATTERN.exec(text ?? '');
+  if (!match) return null;
+  const [, date, time, seconds = ':00', fraction = '', sign = '+', offsetHours = '00', offsetMinutes = '00'] = match;
+  const offset = `${sign === '+' ? '+' : '-'}${offsetHours}:${offsetMinutes}`;
+  const instantMs = Date.parse(`${date}T${time}${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}${offset}`);
   return Number.isNaN(instantMs) ? null : instantMs;
 }
 

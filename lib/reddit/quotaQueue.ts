@@ -5,7 +5,7 @@ import type { Clock } from '@/core/services/platform';
 import { applyPolicy, countResponse, type QuotaUsage } from './quotaUsage';
 import { parseRateLimitPolicies } from './rateLimit';
 
-export type Priority = NonNullable<ReadOptions['priority']>;
+type Priority = NonNullable<ReadOptions['priority']>;
 
 export interface Quota {
   policyName: string;

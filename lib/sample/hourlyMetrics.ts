@@ -8,7 +8,7 @@ export interface SampleDay {
   endMs: number;
 }
 
-export interface HourlyMetrics extends Metrics {
+interface HourlyMetrics extends Metrics {
   hourStartMs: number;
   community: string | undefined;
 }

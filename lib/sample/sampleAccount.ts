@@ -10,7 +10,7 @@ import type {
 } from './definitions';
 
 /** The open interval has an `endMs` of Infinity. */
-export interface DeliveryInterval {
+interface DeliveryInterval {
   startMs: number;
   endMs: number;
 }

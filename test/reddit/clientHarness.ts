@@ -76,8 +76,8 @@ export function createWriteOptions() {
   return { sendSignal: new AbortController().signal };
 }
 
-/** Runs `useServer` with a second loopback origin, and returns the headers of the requests that reached it. */
-export async function recordOtherOrigin(useServer: (origin: string) => Promise<void>) {
+/** Runs `runScenario` with a second loopback origin, and returns the headers of the requests that reached it. */
+export async function recordOtherOrigin(runScenario: (origin: string) => Promise<void>) {
   const receivedHeaders: IncomingHttpHeaders[] = [];
   const server = createServer((request, response) => {
     receivedHeaders.push(request.headers);
@@ -85,7 +85,7 @@ export async function recordOtherOrigin(useServer: (origin: string) => Promise<v
   });
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
   try {
-    await useServer(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+    await runScenario(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
   } finally {
     server.close();
   }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { AdsApi, ReportRow } from '@/core/adsApi';
 import { DATE_RANGES, getAccountDate, getRangeWindow, type DateRange } from '@/core/dates';
