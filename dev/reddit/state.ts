@@ -16,7 +16,7 @@ export interface LoggedRequest {
   responseBody: unknown;
 }
 
-export interface OAuthClient {
+interface OAuthClient {
   id: string;
   secret: string;
   /** When undefined, every http(s) address is accepted. */

@@ -24,7 +24,7 @@ export interface Entity {
   laggingStatus: { status: ComputedStatus; untilMs: number } | null;
 }
 
-export interface Interval {
+interface Interval {
   startMs: number;
   endMs: number;
 }

@@ -59,7 +59,7 @@ function computeRecord(delivery: Delivery, point: CurvePoint, hourMs: number): H
   };
 }
 
-export type RecordVisitor = (ad: Ad, visit: (record: HourlyRecord) => void) => void;
+type RecordVisitor = (ad: Ad, visit: (record: HourlyRecord) => void) => void;
 
 /** Returns a function that visits each record of an ad whose hour starts in `[startMs, endMs)`. */
 export function createRecordVisitor(account: Account, startMs: number, endMs: number): RecordVisitor {

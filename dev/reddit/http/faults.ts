@@ -56,7 +56,7 @@ interface Signal {
   resolve(): void;
 }
 
-export interface Fault {
+interface Fault {
   rule: FaultRule;
   pathPattern: RegExp;
   matchCount: number;
