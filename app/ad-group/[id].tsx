@@ -1,0 +1,1 @@
+export { AdGroupScreen as default } from '@/features/campaigns/components/AdGroupScreen';

@@ -1,0 +1,1 @@
+export { SortSheet as default } from '@/features/campaigns/components/SortSheet';
