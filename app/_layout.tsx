@@ -39,6 +39,8 @@ function RootNavigator(): ReactElement {
         <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
         <Stack.Screen name="edit" options={SHEET_OPTIONS} />
         <Stack.Screen name="turn-on" options={SHEET_OPTIONS} />
+        <Stack.Screen name="sort-campaigns" options={SHEET_OPTIONS} />
+        <Stack.Screen name="share-campaigns" options={SHEET_OPTIONS} />
         <Stack.Screen name="delete-account" options={SHEET_OPTIONS} />
       </Stack.Protected>
       <Stack.Protected guard={hasSession && !hasAccount}>

@@ -43,8 +43,14 @@ export function createStructureQuery(
   });
 }
 
-export function createAdListQuery(runtime: Runtime, account: AdAccount, adGroupId: string): DatedQuery<EntityList<Ad>> {
+export function createAdListQuery(
+  runtime: Runtime,
+  account: AdAccount,
+  adGroupId: string,
+  settings: QuerySettings = {},
+): DatedQuery<EntityList<Ad>> {
   return createQuery(runtime, {
+    ...settings,
     account,
     key: ['adList', adGroupId],
     async fetchValue({ api, readOptions }) {

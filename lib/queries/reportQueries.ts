@@ -142,8 +142,10 @@ export function createLifetimeSpendQuery(
   runtime: Runtime,
   account: AdAccount,
   entity: BudgetHolder,
+  settings: QuerySettings = {},
 ): DatedQuery<LifetimeSpend> {
   return createQuery(runtime, {
+    ...settings,
     account,
     key: ['lifetimeSpend', getEntityKey(entity)],
     async fetchValue({ api, today, readOptions }) {
