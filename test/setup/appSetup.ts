@@ -1,0 +1,13 @@
+import 'expo';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+
+// jest-expo replaces `fetch` with a stub that never responds, and these tests use real HTTP.
+Object.assign(globalThis, globalThis.nodeNetworkGlobals);
