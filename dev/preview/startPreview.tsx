@@ -1,0 +1,66 @@
+import { randomUUID } from 'expo-crypto';
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { appLifecycle } from '@/lib/platform/appLifecycle';
+import { createBrowserSession } from '@/lib/platform/browserSession';
+import { systemClock } from '@/lib/platform/clock';
+import { createConnectivity } from '@/lib/platform/connectivity';
+import { openAppDatabase } from '@/lib/platform/database';
+import { getRuntime, type Runtime } from '@/lib/runtime/runtime';
+import { router } from 'expo-router';
+
+import { getPreviewReturnUrl, type BackendAddresses } from '../backend/addresses';
+import { createFakeAlerts, type FakeAlerts } from '../fakes/alerts';
+import { createFakeKeychain } from '../fakes/keychain';
+import { createFakeShareSheet, type FakeShareSheet } from '../fakes/shareSheet';
+import { createFakeWidgetStore } from '../fakes/widgetStore';
+import { startDevApp, type DevApp } from '../startDevApp';
+
+export interface PreviewFakes {
+  alerts: FakeAlerts;
+  shareSheet: FakeShareSheet;
+  /** The preview records a link instead of opening it. */
+  openedUrls: string[];
+}
+
+declare global {
+  interface Window {
+    /** A test sets this before the page loads, to use its own servers. */
+    pacelightAddresses?: BackendAddresses;
+    /** For browser tests and the browser's console. */
+    pacelight: DevApp & PreviewFakes & { runtime: Runtime; router: typeof router };
+  }
+}
+
+export function startPreview(): void {
+  const fakes: PreviewFakes = {
+    alerts: createFakeAlerts(systemClock),
+    shareSheet: createFakeShareSheet(),
+    openedUrls: [],
+  };
+  localStorage.storeAccountId ??= randomUUID();
+
+  const app = startDevApp({
+    addresses: window.pacelightAddresses,
+    persistence: browserLocalPersistence,
+    storeAccountId: localStorage.storeAccountId,
+    deviceServices: {
+      alerts: fakes.alerts,
+      appLifecycle,
+      browserSession: {
+        ...createBrowserSession(getPreviewReturnUrl(location.origin)),
+        async openUrl(url) {
+          fakes.openedUrls.push(url);
+        },
+      },
+      clock: systemClock,
+      connectivity: createConnectivity(),
+      database: openAppDatabase(),
+      keychain: createFakeKeychain(localStorage),
+      shareSheet: fakes.shareSheet,
+      widgetStore: createFakeWidgetStore(),
+    },
+  });
+
+  window.pacelight = { ...app, ...fakes, runtime: getRuntime(app.services), router };
+}
