@@ -1,6 +1,7 @@
 const iosPreset = require('jest-expo/ios/jest-preset');
 const nodePreset = require('jest-expo/node/jest-preset');
 
+const TEARDOWN_SETUP_FILE = '<rootDir>/test/setup/registerTeardown.ts';
 const ES_MODULE_PACKAGES = ['p-map', 'jose', 'uuid', 'get-port', 'd3-.*', 'internmap'];
 const NATIVE_SOURCE_PACKAGES = [
   '@?react-native.*',
@@ -33,12 +34,14 @@ const sharedOptions = {
 const nodeOptions = {
   ...sharedOptions,
   testEnvironment: 'node',
+  setupFilesAfterEnv: [TEARDOWN_SETUP_FILE],
   transform: createTransform(nodePreset),
   transformIgnorePatterns: createIgnorePatterns(ES_MODULE_PACKAGES),
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test that renders the app also compiles it.
+  testTimeout: 180_000,
   projects: [
     {
       ...nodeOptions,
@@ -64,7 +67,7 @@ module.exports = {
         'react-native-skia/jestSetup.js',
         '@shopify/flash-list/jestSetup.js',
       ],
-      setupFilesAfterEnv: [...iosPreset.setupFilesAfterEnv, '<rootDir>/test/setup/appSetup.ts'],
+      setupFilesAfterEnv: [...iosPreset.setupFilesAfterEnv, TEARDOWN_SETUP_FILE, '<rootDir>/test/setup/appSetup.ts'],
     },
     { ...nodeOptions, displayName: 'emulator', testMatch: ['<rootDir>/**/*.emulator.test.ts'] },
     { ...nodeOptions, displayName: 'browser', testMatch: ['<rootDir>/test/browser/**/*.test.ts'] },

@@ -1,0 +1,3 @@
+import { runTeardown } from '@/test/helpers/teardown';
+
+afterEach(runTeardown);
