@@ -94,12 +94,12 @@ function ItemRow({ item }: { item: WidgetItem }): ReactElement {
   return (
     <FlexWidget
       {...getLinkProps(item.url, [item.title, item.detail])}
-      style={{ width: 'match_parent', flexDirection: 'row', flexGap: SPACING.sm, paddingVertical: SPACING.sm }}
+      style={{ width: 'match_parent', flexDirection: 'row', flexGap: SPACING.sm, paddingVertical: SPACING.xs }}
     >
       <Glyph icon={item.icon} size={14} />
       <FlexWidget style={{ flex: 1, width: 0 }}>
         <Label text={item.title} variant="secondaryStrong" color="textOnInverse" />
-        <Label text={item.detail} variant="caption" />
+        <Label text={item.detail} variant="caption" maxLines={2} />
       </FlexWidget>
     </FlexWidget>
   );

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -9,7 +9,7 @@ import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
-import { CARD_GAP, RADIUS } from '@/constants/spacing';
+import { CARD_GAP, RADIUS, SPACING } from '@/constants/spacing';
 import { useAccountToday, useSelectedAccount } from '@/contexts/SelectedAccountContext';
 import { getDayStartMs } from '@/core/dates';
 import { getUnexpiredFigures, type WidgetSnapshot } from '@/core/widgetSnapshot';
@@ -21,16 +21,17 @@ import { useWidgetSnapshot } from '../hooks/useWidgetSnapshot';
 import { HOME_WIDGET_HEIGHT, HomeWidgetPreview } from './HomeWidgetPreview';
 import { LockWidgetPreview } from './LockWidgetPreview';
 
+const MIN_INSTRUCTIONS_WIDTH = 170;
 const IS_ANDROID = Platform.OS === 'android';
 const HOME_INSTRUCTIONS = IS_ANDROID
   ? 'Touch and hold your home screen, tap Widgets, find Pacelight, and drag a size into place.'
-  : 'Touch and hold your home screen, tap Edit or +, add a widget, and search for Pacelight. Needs iOS 17 or later.';
+  : 'Touch and hold your home screen, tap Edit or +, and add Pacelight. Needs iOS\u00a017 or later.';
 const LOCK_INSTRUCTIONS = 'Touch and hold your lock screen, tap Customize, tap the widget area, and choose Pacelight.';
 
-function Instructions({ title, text }: { title: string; text: string }): ReactElement {
+function Instructions({ text }: { text: string }): ReactElement {
   return (
-    <Card>
-      <Text variant="rowTitle">{title}</Text>
+    <Card style={styles.instructions}>
+      <Text variant="rowTitle">How to add one</Text>
       <Text variant="secondary" color="textSecondary">
         {text}
       </Text>
@@ -39,6 +40,7 @@ function Instructions({ title, text }: { title: string; text: string }): ReactEl
 }
 
 function WidgetPreviews({ snapshot }: { snapshot: WidgetSnapshot }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const { timeZone } = useSelectedAccount();
   // Figures expire at the account's midnight, which is also when its date changes and renders this again.
   const today = useAccountToday();
@@ -49,13 +51,17 @@ function WidgetPreviews({ snapshot }: { snapshot: WidgetSnapshot }): ReactElemen
     <>
       <SectionLabel>Home screen</SectionLabel>
       <HomeWidgetPreview {...content} size="medium" />
-      <HomeWidgetPreview {...content} size="small" />
-      <Instructions title="Add to your home screen" text={HOME_INSTRUCTIONS} />
+      <View style={styles.wrappingRow}>
+        <HomeWidgetPreview {...content} size="small" />
+        <View style={{ flexGrow: 1, flexBasis: MIN_INSTRUCTIONS_WIDTH * fontScale }}>
+          <Instructions text={HOME_INSTRUCTIONS} />
+        </View>
+      </View>
       {!IS_ANDROID && (
         <>
           <SectionLabel>Lock screen</SectionLabel>
           <LockWidgetPreview {...content} />
-          <Instructions title="Add to your lock screen" text={LOCK_INSTRUCTIONS} />
+          <Instructions text={LOCK_INSTRUCTIONS} />
         </>
       )}
     </>
@@ -90,3 +96,8 @@ export function WidgetsScreen(): ReactElement {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+  instructions: { flexGrow: 1, gap: SPACING.xs },
+});
