@@ -5,7 +5,7 @@ import { DEV_PLANS } from './catalog';
 import { createStoreControl } from './createStoreControl';
 import type { SimulatedPurchase, SubscriptionState } from './simulatedPurchase';
 
-export type FakePurchaseOutcome = 'grant' | 'deny' | 'cancel' | 'fail' | 'pending' | 'timeout';
+type FakePurchaseOutcome = 'grant' | 'deny' | 'cancel' | 'fail' | 'pending' | 'timeout';
 
 export interface FakeStore extends Store {
   /** Applies to one purchase; the default is `grant`. */

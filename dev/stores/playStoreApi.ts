@@ -12,6 +12,9 @@ const CLIENT_EMAIL = 'billing@pacelight.example';
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const GRANT_TYPE = 'urn:ietf:params:oauth:grant-type:jwt-bearer';
 
+// Generating an RSA key is slow, so the simulators of one process share it.
+const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+
 /** Google reports a refunded and revoked subscription as expired. */
 const STATES: Record<SubscriptionState, string> = {
   pending: 'SUBSCRIPTION_STATE_PENDING',
@@ -41,7 +44,6 @@ function serializePurchase(purchase: SimulatedPurchase): object {
 
 /** Simulates Google's token endpoint for service accounts, and `purchases.subscriptionsv2.get`. */
 export function createPlayStoreApi(ledger: PurchaseLedger): SimulatedStoreApi {
-  const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   const accessToken = randomUUID();
 
   function hasValidAssertion(request: Request): Promise<boolean> {

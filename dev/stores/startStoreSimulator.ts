@@ -16,7 +16,7 @@ export interface FunctionsEnvironment {
 
 export interface StoreSimulator {
   url: string;
-  /** Points `verifyPurchase` at this simulator, with keys that are generated at each start. */
+  /** Points `verifyPurchase` at this simulator, with generated keys. */
   functionsEnvironment: FunctionsEnvironment;
   close(): Promise<void>;
 }

@@ -83,22 +83,29 @@ export function LegalLinks(): ReactElement {
   const openUrl = (url: string): void => void reportFailure(runtime, browserSession.openUrl(url));
   return (
     <View style={styles.links}>
-      <TextLink role="link" variant="chip" label="Terms" onPress={() => openUrl(settings.termsUrl)} />
+      <TextLink
+        role="link"
+        variant="chip"
+        label="Terms"
+        style={styles.link}
+        onPress={() => openUrl(settings.termsUrl)}
+      />
       <Text aria-hidden variant="chip" color="textSecondary">
         ·
       </Text>
-      <TextLink role="link" variant="chip" label="Privacy" onPress={() => openUrl(settings.privacyUrl)} />
+      <TextLink
+        role="link"
+        variant="chip"
+        label="Privacy"
+        style={styles.link}
+        onPress={() => openUrl(settings.privacyUrl)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { gap: SPACING.md },
-  links: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-    marginTop: -SPACING.xs,
-  },
+  links: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', marginTop: -SPACING.xs },
+  link: { paddingHorizontal: SPACING.sm },
 });
