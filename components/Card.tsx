@@ -15,11 +15,11 @@ export function Card({ variant = 'default', isPadded = true, style, ...viewProps
   const surface =
     variant === 'inverse'
       ? { backgroundColor: colors.inverse, borderColor: colors.inverse, borderRadius: RADIUS.spendCard }
-      : { backgroundColor: colors.card, borderColor: colors.border, borderRadius: RADIUS.card };
+      : { backgroundColor: colors.card, borderColor: colors.border };
   return <View {...viewProps} style={[styles.card, surface, isPadded && styles.padded, style]} />;
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 1 },
+  card: { borderWidth: 1, borderRadius: RADIUS.card },
   padded: { padding: CARD_PADDING },
 });

@@ -8,6 +8,10 @@ import { useColors } from '@/hooks/useColors';
 
 const MAX_DISPLAYED_COUNT = 99;
 
+export function formatBadgeCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
+
 /** Hidden from screen readers: the parent's accessible name states the count. */
 export function CountBadge({ count, isSmall = false }: { count: number; isSmall?: boolean }): ReactElement {
   const colors = useColors();
@@ -18,7 +22,7 @@ export function CountBadge({ count, isSmall = false }: { count: number; isSmall?
       style={[styles.badge, { minWidth: diameter, minHeight: diameter, backgroundColor: colors.badge }]}
     >
       <Text variant={isSmall ? 'smallLabel' : 'chip'} color="onBadge" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

@@ -11,7 +11,7 @@ interface SectionLabelProps {
 
 export function SectionLabel({ children, style }: SectionLabelProps): ReactElement {
   return (
-    <Text role="heading" variant="sectionLabel" color="textTertiary" style={[styles.label, style]}>
+    <Text role="heading" variant="sectionLabel" color="textTertiary" numberOfLines={2} style={[styles.label, style]}>
       {children}
     </Text>
   );

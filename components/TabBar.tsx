@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CountBadge } from '@/components/CountBadge';
+import { CountBadge, formatBadgeCount } from '@/components/CountBadge';
 import { Icon, type IconName } from '@/components/Icon';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
@@ -35,7 +35,7 @@ export function TabBar({ state, emitter, navigateToTab, insets, needsYouCount }:
           <Pressable
             key={routeName}
             role="tab"
-            aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
+            aria-label={badgeCount > 0 ? `${label}, ${formatBadgeCount(badgeCount)}` : label}
             aria-selected={isActive}
             onPress={() => {
               emitter.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -45,11 +45,6 @@ export function TabBar({ state, emitter, navigateToTab, insets, needsYouCount }:
           >
             <View style={[styles.pill, { backgroundColor: isActive ? colors.selected : colors.page }]}>
               <Icon name={icon} size={21} color={isActive ? 'accentText' : 'textTertiary'} />
-              {badgeCount > 0 && (
-                <View style={styles.badge}>
-                  <CountBadge count={badgeCount} isSmall />
-                </View>
-              )}
             </View>
             <Text
               variant="smallLabel"
@@ -59,6 +54,11 @@ export function TabBar({ state, emitter, navigateToTab, insets, needsYouCount }:
             >
               {label}
             </Text>
+            {badgeCount > 0 && (
+              <View style={styles.badge}>
+                <CountBadge count={badgeCount} isSmall />
+              </View>
+            )}
           </Pressable>
         );
       })}
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, minHeight: SIZE.tabBar, alignItems: 'center', justifyContent: 'center', gap: 2 },
   pill: { width: 50, height: 30, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
-  badge: { position: 'absolute', top: -2, left: 29, width: 44, flexDirection: 'row' },
+  badge: { position: 'absolute', top: 3, left: '50%', right: 0, paddingLeft: 4, flexDirection: 'row' },
 });

@@ -53,6 +53,9 @@ const styles = StyleSheet.create({
   link: {
     minWidth: SIZE.touchTarget,
     minHeight: SIZE.touchTarget,
+    // A short label reaches the minimum width by padding that the margin cancels, so it stays flush with its neighbours.
+    paddingHorizontal: SPACING.sm,
+    marginHorizontal: -SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -19,6 +19,7 @@ export function getAccountCheck(
 }
 
 export interface CheckProgress {
+  accountCount: number;
   checkedSummaries: Loaded<AccountSummary>[];
   pendingCount: number;
   failedCount: number;
@@ -26,12 +27,15 @@ export interface CheckProgress {
   hasAllItems: boolean;
 }
 
-export function getCheckProgress(checks: readonly AccountCheck[]): CheckProgress {
+/** `unreadableCount` accounts are absent from `checks`, and count as failed. */
+export function getCheckProgress(checks: readonly AccountCheck[], unreadableCount: number): CheckProgress {
+  const accountCount = checks.length + unreadableCount;
   const checkedSummaries = checks.flatMap((check) => (check.status === 'checked' ? [check.summary] : []));
   return {
+    accountCount,
     checkedSummaries,
     pendingCount: checks.filter((check) => check.status === 'pending').length,
-    failedCount: checks.filter((check) => check.status === 'failed').length,
-    hasAllItems: checkedSummaries.length === checks.length && checkedSummaries.every(({ value }) => !value.isPartial),
+    failedCount: checks.filter((check) => check.status === 'failed').length + unreadableCount,
+    hasAllItems: checkedSummaries.length === accountCount && checkedSummaries.every(({ value }) => !value.isPartial),
   };
 }

@@ -1,5 +1,5 @@
 import { getAccountCheck, getCheckProgress, type AccountCheck, type CheckProgress } from '@/core/accountCheck';
-import type { AdAccount } from '@/core/entities';
+import type { AccountDirectory } from '@/core/adsApi';
 import { useAccountSummaries } from '@/hooks/useAccountSummaries';
 import { useDataStatus, type DataStatus } from '@/hooks/useDataStatus';
 import { useIsOffline } from '@/hooks/useSession';
@@ -10,14 +10,14 @@ interface AccountChecks {
   dataStatus: DataStatus;
 }
 
-/** Returns one check per account, in the order of `accounts`, which must keep its identity between renders. */
-export function useAccountChecks(accounts: readonly AdAccount[] | undefined): AccountChecks {
+/** Returns one check per account, in the order of `directory`. Makes no request while that is undefined. */
+export function useAccountChecks(directory: AccountDirectory | undefined): AccountChecks {
   const isOffline = useIsOffline();
-  const { summariesByAccountId, reloadSummaries } = useAccountSummaries(accounts);
-  const checks = (accounts ?? []).map((account) =>
+  const { summariesByAccountId, reloadSummaries } = useAccountSummaries(directory?.accounts);
+  const checks = (directory?.accounts ?? []).map((account) =>
     getAccountCheck(account, summariesByAccountId[account.id], isOffline),
   );
-  const progress = getCheckProgress(checks);
+  const progress = getCheckProgress(checks, directory?.unreadableCount ?? 0);
   const dataStatus = useDataStatus(progress.checkedSummaries);
 
   function refreshAccounts(): Promise<unknown> {

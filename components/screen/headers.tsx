@@ -10,7 +10,7 @@ import { SCREEN_MARGIN, SIZE, SPACING } from '@/constants/spacing';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
 
 interface HeaderProps {
-  /** Icon buttons, or a text link. */
+  /** Icon buttons beside a title, and a text link otherwise. */
   actions?: ReactNode;
 }
 
@@ -35,7 +35,7 @@ export function TitleHeader({ title, actions }: HeaderProps & { title: string })
 
 export function DetailHeader({ backLabel, actions }: HeaderProps & { backLabel: string }): ReactElement {
   return (
-    <HeaderBar actions={actions}>
+    <HeaderBar actions={<View style={styles.textAction}>{actions}</View>}>
       <Pressable aria-label={`Back to ${backLabel}`} onPress={goBack} style={styles.backButton}>
         <Icon name="chevron-left" size={26} />
         <Text variant="input" color="textSecondary" numberOfLines={1}>
@@ -52,7 +52,7 @@ export function ModalHeader({ title, actions }: HeaderProps & { title?: string }
     return <TitleHeader title={title} actions={<IconButton icon="x" label="Close" onPress={goBack} />} />;
   }
   return (
-    <HeaderBar actions={actions}>
+    <HeaderBar actions={<View style={styles.textAction}>{actions}</View>}>
       <IconButton icon="x" label="Close" onPress={goBack} style={styles.leadingCloseButton} />
     </HeaderBar>
   );
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
   },
+  textAction: { maxWidth: '55%', paddingHorizontal: SPACING.sm },
   leadingCloseButton: { marginLeft: -SPACING.md },
 });

@@ -23,9 +23,7 @@ export function AccountSwitcher(): ReactElement {
   const haptics = useHaptics();
   const selectedAccount = useSelectedAccount();
   const directory = useLoadable(createDirectoryQuery(runtime, { maxAgeMs: DIRECTORY_MAX_AGE_MS }));
-  const { checks, progress, dataStatus } = useAccountChecks(
-    directory.status === 'ready' ? directory.value.accounts : undefined,
-  );
+  const { checks, progress, dataStatus } = useAccountChecks(directory.status === 'ready' ? directory.value : undefined);
   const checksByAccountId = new Map(checks.map((check) => [check.account.id, check]));
 
   // The switcher closes after the selection, so that the screen below never shows the previous account.

@@ -25,9 +25,9 @@ interface TotalsCardProps {
 export function TotalsCard({ checks, progress, dataStatus }: TotalsCardProps): ReactElement {
   const { locale } = useServices().settings;
   const formatters = useFormatters();
-  const { checkedSummaries, pendingCount, failedCount, hasAllItems } = progress;
+  const { accountCount, checkedSummaries, pendingCount, failedCount, hasAllItems } = progress;
   const totals = sumSpendByCurrency(checks);
-  const isPartial = checkedSummaries.length < checks.length;
+  const isPartial = checkedSummaries.length < accountCount;
   const itemCounts = checkedSummaries.map(({ value }) => value.needsYouItems.length).filter((count) => count > 0);
   const itemCount = itemCounts.reduce((sum, count) => sum + count, 0);
 
@@ -35,7 +35,7 @@ export function TotalsCard({ checks, progress, dataStatus }: TotalsCardProps): R
     if (!isPartial && dataStatus.updatedAtMs !== null) {
       return `Updated ${formatters.formatLastUpdated(dataStatus.updatedAtMs)}${hasAllItems && itemCount === 0 ? '. Nothing needs you.' : ''}`;
     }
-    const coverage = `${formatters.formatCount(checkedSummaries.length)} of ${formatters.formatCountedNoun(checks.length, 'account')}`;
+    const coverage = `${formatters.formatCount(checkedSummaries.length)} of ${formatters.formatCountedNoun(accountCount, 'account')}`;
     return `Partial total: ${coverage} checked${pendingCount > 0 ? ' so far' : ''}`;
   }
 

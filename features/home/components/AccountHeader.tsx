@@ -19,31 +19,38 @@ export function AccountHeader({ actions }: { actions: ReactNode }): ReactElement
   const isPro = useIsPro();
   const directory = useLoadable(createDirectoryQuery(useRuntime()));
   const businesses = directory.status === 'ready' ? directory.value.businesses : [];
-  const business = businesses.find(({ id }) => id === account.businessId);
+  const businessName = businesses.find(({ id }) => id === account.businessId)?.name ?? 'Reddit Ads';
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT };
 
   return (
     <HeaderBar actions={actions}>
       <Pressable
-        aria-label={`${account.name}, ${isPro ? 'switch account' : 'view account'}`}
+        aria-label={`${account.name}, ${businessName}, ${isPro ? 'switch account' : 'view account'}`}
         onPress={() => router.push('/accounts')}
         style={styles.button}
       >
-        <Text variant="caption" color="textSecondary" {...textProps}>
-          {business?.name ?? 'Reddit Ads'}
-        </Text>
         <View style={styles.nameRow}>
           <Text variant="screenTitle" {...textProps}>
             {account.name}
           </Text>
           {isPro ? <Icon name="chevron-down" size={20} /> : <Icon name="lock" size={15} color="textTertiary" />}
         </View>
+        <Text variant="caption" color="textSecondary" {...textProps}>
+          {businessName}
+        </Text>
       </Pressable>
     </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexShrink: 1, minHeight: SIZE.touchTarget, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  // Reversed, so that the account's name is read before the business's above it.
+  button: {
+    flexShrink: 1,
+    flexDirection: 'column-reverse',
+    minHeight: SIZE.touchTarget,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

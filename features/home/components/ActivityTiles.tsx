@@ -53,7 +53,6 @@ export function ActivityTiles({ dailyTotals }: { dailyTotals: Loadable<DailyPoin
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-  tile: { flexGrow: 1, paddingVertical: SPACING.md },
-  // Level with the label, so that the count and its unit have the tile's whole width on a small phone.
-  chevron: { position: 'absolute', top: SPACING.md, right: SPACING.md },
+  tile: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
+  chevron: { marginRight: -SPACING.xs },
 });

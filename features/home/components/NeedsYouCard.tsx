@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CountBadge } from '@/components/CountBadge';
+import { CountBadge, formatBadgeCount } from '@/components/CountBadge';
 import { ListRow } from '@/components/ListRow';
 import { NeedsYouRow } from '@/components/NeedsYouRow';
 import { Pressable } from '@/components/Pressable';
@@ -40,10 +40,13 @@ export function NeedsYouCard({ summary }: { summary: Loaded<AccountSummary> }): 
     );
   }
 
-  const itemCount = `${isPartial ? 'at least ' : ''}${formatters.formatCountedNoun(items.length, 'item')}`;
   return (
     <RowGroup>
-      <Pressable aria-label={`Needs you, ${itemCount}. See all`} onPress={openNeedsYou} style={styles.heading}>
+      <Pressable
+        aria-label={`Needs you, ${formatBadgeCount(items.length)}. See all`}
+        onPress={openNeedsYou}
+        style={styles.heading}
+      >
         <Text variant="cardTitle">Needs you</Text>
         <CountBadge count={items.length} />
         <Text variant="bodyStrong" color="accentText" style={styles.seeAll}>

@@ -22,12 +22,11 @@ export function NeedsYouScreen(): ReactElement {
   const { scope } = useLocalSearchParams();
   const isPro = useIsPro();
   const directory = useLoadable(createDirectoryQuery(useRuntime()));
-  const accounts = directory.status === 'ready' ? directory.value.accounts : [];
-  const canShowAll = isPro && accounts.length > 1;
+  const canShowAll = isPro && directory.status === 'ready' && directory.value.accounts.length > 1;
   const isShowingAll = canShowAll && scope === 'all';
 
   const selectedAccountContent = useSelectedAccountContent();
-  const allAccountsContent = useAllAccountsContent(isShowingAll ? accounts : undefined);
+  const allAccountsContent = useAllAccountsContent(isShowingAll ? directory.value : undefined);
 
   const header = (
     <>

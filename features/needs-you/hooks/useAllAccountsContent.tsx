@@ -3,26 +3,25 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import type { AdAccount } from '@/core/entities';
+import type { AccountDirectory } from '@/core/adsApi';
 import { describeAllClear, INCOMPLETE_CHECK_TEXT } from '@/core/needsYouStatusText';
 import { NeedsYouSkeleton, type NeedsYouContent } from '@/features/needs-you/components/NeedsYouList';
 import { useAccountChecks } from '@/hooks/useAccountChecks';
 import { useFormatters } from '@/hooks/useFormatters';
 
-/** Makes no request while `accounts` is undefined. */
-export function useAllAccountsContent(accounts: readonly AdAccount[] | undefined): NeedsYouContent {
+/** Makes no request while `directory` is undefined. */
+export function useAllAccountsContent(directory: AccountDirectory | undefined): NeedsYouContent {
   const formatters = useFormatters();
-  const { checks, progress, dataStatus } = useAccountChecks(accounts);
-  const { checkedSummaries, pendingCount, failedCount, hasAllItems } = progress;
+  const { progress, dataStatus } = useAccountChecks(directory);
+  const { accountCount, checkedSummaries, pendingCount, failedCount, hasAllItems } = progress;
   const [oldestSummary] = [...checkedSummaries].sort((first, second) => first.fetchedAtMs - second.fetchedAtMs);
 
   function renderNotice(): ReactElement | null {
     if (hasAllItems) return null;
     if (pendingCount > 0) {
-      const accountCount = formatters.formatCountedNoun(checks.length, 'account');
       return (
         <Text variant="secondary" color="textSecondary">
-          {`Checked ${formatters.formatCount(checkedSummaries.length)} of ${accountCount}…`}
+          {`Checked ${formatters.formatCount(checkedSummaries.length)} of ${formatters.formatCountedNoun(accountCount, 'account')}…`}
         </Text>
       );
     }
