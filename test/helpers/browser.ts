@@ -85,6 +85,12 @@ export async function openPreview(browser: Browser, options: PreviewOptions = {}
 
   const connectButton = page.getByRole('button', { name: 'Connect account' });
   const homeTab = page.getByRole('tab', { name: 'Home' });
+
+  async function waitForHome(): Promise<void> {
+    await page.waitForURL(`${origin}/`);
+    await homeTab.waitFor();
+  }
+
   await page.goto(origin, { timeout: LOAD_TIMEOUT_MS });
   await connectButton.waitFor({ timeout: 30_000 }).catch((cause) => {
     throw new Error(`Welcome did not appear. Page problems:\n${problems.join('\n')}`, { cause });
@@ -95,7 +101,7 @@ export async function openPreview(browser: Browser, options: PreviewOptions = {}
     problems,
     async enterSampleMode({ isPro = false } = {}) {
       await page.getByRole('button', { name: 'Try with sample data' }).click();
-      await homeTab.waitFor();
+      await waitForHome();
       if (isPro) await page.evaluate('pacelight.runtime.store.setState({ isSampleProEnabled: true })');
     },
     async signIn(loginId, accountName) {
@@ -103,10 +109,11 @@ export async function openPreview(browser: Browser, options: PreviewOptions = {}
       await popup.locator(`button[value="${loginId}"]`).click({ noWaitAfter: true });
       const accountChoice = page.getByRole('radio', { name: accountName }).first();
       await homeTab.or(accountChoice).first().waitFor({ timeout: LOAD_TIMEOUT_MS });
-      if (await homeTab.isVisible()) return;
+      if (await homeTab.isVisible()) return waitForHome();
+      await page.waitForURL('**/choose-account');
       await accountChoice.click();
       await page.getByRole('button', { name: /^(Continue|Use )/ }).click();
-      await homeTab.waitFor();
+      await waitForHome();
     },
     async becomePro() {
       await page.evaluate(`pacelight.services.billing.purchaseProduct('${DEV_PRODUCT_IDS.yearly}')`);

@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
 import { browserLocalPersistence } from 'firebase/auth';
+import { AppRegistry } from 'react-native';
 
 import { appLifecycle } from '@/lib/platform/appLifecycle';
 import { createBrowserSession } from '@/lib/platform/browserSession';
@@ -7,7 +9,6 @@ import { systemClock } from '@/lib/platform/clock';
 import { createConnectivity } from '@/lib/platform/connectivity';
 import { openAppDatabase } from '@/lib/platform/database';
 import { getRuntime, type Runtime } from '@/lib/runtime/runtime';
-import { router } from 'expo-router';
 
 import { getPreviewReturnUrl, type BackendAddresses } from '../backend/addresses';
 import { createFakeAlerts, type FakeAlerts } from '../fakes/alerts';
@@ -15,8 +16,9 @@ import { createFakeKeychain } from '../fakes/keychain';
 import { createFakeShareSheet, type FakeShareSheet } from '../fakes/shareSheet';
 import { createFakeWidgetStore } from '../fakes/widgetStore';
 import { startDevApp, type DevApp } from '../startDevApp';
+import { PreviewFrame } from './PreviewFrame';
 
-export interface PreviewFakes {
+interface PreviewFakes {
   alerts: FakeAlerts;
   shareSheet: FakeShareSheet;
   /** The preview records a link instead of opening it. */
@@ -39,6 +41,7 @@ export function startPreview(): void {
     openedUrls: [],
   };
   localStorage.storeAccountId ??= randomUUID();
+  AppRegistry.setWrapperComponentProvider(() => PreviewFrame);
 
   const app = startDevApp({
     addresses: window.pacelightAddresses,
@@ -63,4 +66,6 @@ export function startPreview(): void {
   });
 
   window.pacelight = { ...app, ...fakes, runtime: getRuntime(app.services), router };
+  // A browser has no `ErrorUtils`, through which a phone reports uncaught errors.
+  window.addEventListener('error', ({ error }) => void app.services.crashReporter.reportError(error, 'global'));
 }
