@@ -5,10 +5,11 @@ import { parseArgs } from 'node:util';
 import { lanNetwork } from 'lan-network';
 
 import { URL_SCHEME } from '@/lib/config/appIdentity';
+import { spawnExpo } from '@/scripts/expoCli';
 
 import { DEV_PORTS, LOOPBACK_HOST } from '../backend/addresses';
 import { startBackendStack } from '../backend/startBackendStack';
-import { copyCanvasKit, DEV_DIRECTORY, spawnExpo } from './expoCli';
+import { copyCanvasKit, DEV_DIRECTORY } from '../preview/copyCanvasKit';
 import { assertCommandsInstalled, assertPortsFree, isPortInUse } from './prerequisites';
 
 const METRO_PORT = 8081;

@@ -1,10 +1,8 @@
 import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync } from 'node:fs';
 import path from 'node:path';
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
+export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 
 const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
@@ -23,10 +21,4 @@ export function spawnExpo(args: string[], { environment, ...options }: ExpoOptio
 export async function runExpo(args: string[], options: ExpoOptions): Promise<void> {
   const [exitCode] = await once(spawnExpo(args, options), 'exit');
   if (exitCode !== 0) throw new Error(`expo ${args.join(' ')} exited with code ${exitCode}`);
-}
-
-/** Puts Skia's web runtime where the preview's script tag loads it. */
-export function copyCanvasKit(): void {
-  const sourceDirectory = path.dirname(require.resolve('canvaskit-wasm/bin/full/canvaskit.js'));
-  cpSync(sourceDirectory, path.join(DEV_DIRECTORY, 'public/canvaskit'), { recursive: true });
 }
