@@ -85,12 +85,6 @@ export async function openPreview(browser: Browser, options: PreviewOptions = {}
 
   const connectButton = page.getByRole('button', { name: 'Connect account' });
   const homeTab = page.getByRole('tab', { name: 'Home' });
-
-  async function waitForHome(): Promise<void> {
-    await page.waitForURL(`${origin}/`);
-    await homeTab.waitFor();
-  }
-
   await page.goto(origin, { timeout: LOAD_TIMEOUT_MS });
   await connectButton.waitFor({ timeout: 30_000 }).catch((cause) => {
     throw new Error(`Welcome did not appear. Page problems:\n${problems.join('\n')}`, { cause });
@@ -101,19 +95,17 @@ export async function openPreview(browser: Browser, options: PreviewOptions = {}
     problems,
     async enterSampleMode({ isPro = false } = {}) {
       await page.getByRole('button', { name: 'Try with sample data' }).click();
-      await waitForHome();
+      await homeTab.waitFor();
       if (isPro) await page.evaluate('pacelight.runtime.store.setState({ isSampleProEnabled: true })');
     },
     async signIn(loginId, accountName) {
       const [popup] = await Promise.all([page.waitForEvent('popup'), connectButton.click()]);
       await popup.locator(`button[value="${loginId}"]`).click({ noWaitAfter: true });
-      const accountChoice = page.getByRole('radio', { name: accountName }).first();
-      await homeTab.or(accountChoice).first().waitFor({ timeout: LOAD_TIMEOUT_MS });
-      if (await homeTab.isVisible()) return waitForHome();
-      await page.waitForURL('**/choose-account');
-      await accountChoice.click();
-      await page.getByRole('button', { name: /^(Continue|Use )/ }).click();
-      await waitForHome();
+      await homeTab.or(page.getByText('Choose an account')).first().waitFor({ timeout: LOAD_TIMEOUT_MS });
+      if (await homeTab.isVisible()) return;
+      await page.getByRole('radio', { name: accountName }).first().click();
+      await page.getByRole('button', { name: 'Continue' }).click();
+      await homeTab.waitFor();
     },
     async becomePro() {
       await page.evaluate(`pacelight.services.billing.purchaseProduct('${DEV_PRODUCT_IDS.yearly}')`);

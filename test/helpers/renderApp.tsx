@@ -29,6 +29,8 @@ export async function renderTestServices(testServices: TestServices, initialUrl 
   jest.useRealTimers();
   const { getPathname, unmount } = await rendering;
   addTeardown(unmount);
+  // Responses arrive on real timers, outside `act`, and React would warn about each one.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await waitFor(() => expect(testServices.runtime.store.getState().isLoaded).toBe(true));
   await waitFor(() => expect(screen.queryAllByText(/./)).not.toHaveLength(0));
 
