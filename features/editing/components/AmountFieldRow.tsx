@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/spacing';
@@ -15,6 +15,7 @@ import type { HolderSpend } from '../hooks/useHolderSpend';
 import { AmountInput } from './AmountInput';
 import { PercentShortcuts } from './PercentShortcuts';
 
+const COMPACT_INPUT_WIDTH = 144;
 const MESSAGE_COLORS = { hint: 'textSecondary', warning: 'warning', error: 'danger' } as const;
 
 function describeSpend(field: AmountField, { todayMicro, lifetimeSpend }: HolderSpend, formatters: Formatters): string {
@@ -36,6 +37,7 @@ interface AmountFieldRowProps {
 export function AmountFieldRow({ fieldState, isPrimary, spend, onChangeText }: AmountFieldRowProps): ReactElement {
   const { currency } = useSelectedAccount();
   const formatters = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const lifetimeSpendMicro = spend.lifetimeSpend?.spendMicro ?? null;
   const message = getFieldMessage(fieldState, { currency, formatters, lifetimeSpendMicro });
   useAnnouncement(message && message.tone !== 'hint' ? message.text : null);
@@ -60,7 +62,7 @@ export function AmountFieldRow({ fieldState, isPrimary, spend, onChangeText }: A
             fieldState={fieldState}
             isPrimary={false}
             onChangeText={onChangeText}
-            style={styles.compactInput}
+            style={{ width: COMPACT_INPUT_WIDTH * fontScale, maxWidth: '100%' }}
           />
         </View>
         {messageLine}
@@ -98,5 +100,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     rowGap: SPACING.xs,
   },
-  compactInput: { flexBasis: 150, flexGrow: 1, maxWidth: '100%' },
 });

@@ -9,13 +9,15 @@ import type { HolderSpend } from '../hooks/useHolderSpend';
 import { AmountFieldRow } from './AmountFieldRow';
 
 export function AmountForm({ editor, spend }: { editor: AmountEditor; spend: HolderSpend }): ReactElement {
-  const { fieldStates, failure, setFieldText } = editor;
+  const { fieldStates, failureReason, setFieldText } = editor;
   const { refreshScreen } = useRefresh();
   const hasLifetimeBudget = fieldStates.some(({ field }) => field === 'lifetimeBudgetMicro');
 
   return (
     <>
-      {failure && <Notice tone="danger" icon="alert-circle" title={failure.title} message={failure.reason} isAlert />}
+      {failureReason && (
+        <Notice tone="danger" icon="alert-circle" title="Couldn’t save" message={failureReason} isAlert />
+      )}
       {hasLifetimeBudget && spend.lifetimeSpendError && (
         <Notice
           tone="warning"

@@ -38,15 +38,15 @@ function HolderEditor({ holder, isOpen, onClose }: SheetControls & { holder: Bud
       }
     >
       <OfflineNotice />
+      {!question && holder.type === 'campaign' && hasBudget(holder) && (
+        <Text variant="secondary" color="textSecondary">
+          Its ad groups share this budget.
+        </Text>
+      )}
       {question ? (
         <QuestionDetails question={question} editor={editor} holder={holder} />
       ) : (
         <AmountForm editor={editor} spend={spend} />
-      )}
-      {!question && holder.type === 'campaign' && hasBudget(holder) && (
-        <Text variant="secondary" color="textSecondary">
-          All of this campaign’s ad groups share its budget.
-        </Text>
       )}
     </BottomSheet>
   );

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
+import { hasLoadFailed, LoadFailure } from '@/components/LoadFailure';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { CARD_GAP, RADIUS, SIZE } from '@/constants/spacing';
 import type { EntityRef } from '@/core/entities';
@@ -32,8 +32,8 @@ interface EntitySheetProps {
 function NotFoundState(): ReactElement {
   return (
     <EmptyState
-      icon="search"
-      title="Not found"
+      icon="compass"
+      title="We couldn’t find that"
       message="It may have been archived or deleted, or it belongs to another ad account."
     />
   );
@@ -56,12 +56,7 @@ function EntityLoader(props: EntitySheetProps & SheetControls & { entityRef: Ent
           <Skeleton height={SIZE.largeButton} radius={RADIUS.control} />
         </SkeletonGroup>
       )}
-      {detail.status === 'offline' && (
-        <EmptyState icon="wifi-off" title="You’re offline" message="Reconnect to make this change." />
-      )}
-      {detail.status === 'error' && (
-        <ErrorState title="Couldn’t load this" error={detail.error} onRetry={refreshScreen} />
-      )}
+      {hasLoadFailed(detail) && <LoadFailure title="Couldn’t load this" failure={detail} onRetry={refreshScreen} />}
       {detail.status === 'ready' && <NotFoundState />}
     </BottomSheet>
   );

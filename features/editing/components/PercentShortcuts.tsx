@@ -45,6 +45,6 @@ export function PercentShortcuts({ fieldState, onChangeText }: PercentShortcutsP
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
   chip: { flexGrow: 1 },
 });

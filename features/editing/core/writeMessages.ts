@@ -3,7 +3,7 @@ import type { WriteOutcome, WriteRequest } from '@/lib/queries/sendWrite';
 
 const MAX_NAME_LENGTH = 48;
 
-export type FailedOutcome = Exclude<WriteOutcome, { kind: 'applied' | 'discarded' }>;
+type FailedOutcome = Exclude<WriteOutcome, { kind: 'applied' | 'discarded' }>;
 
 /** A long name would push the reason out of a toast. */
 function truncateName(name: string): string {
@@ -27,7 +27,7 @@ function describeWriteError(error: unknown): string {
   return describeRequestError(error);
 }
 
-function describeFailureReason(outcome: FailedOutcome): string {
+export function describeFailureReason(outcome: FailedOutcome): string {
   switch (outcome.kind) {
     case 'blocked':
       return outcome.reason === 'offline'
@@ -44,14 +44,9 @@ function describeFailureReason(outcome: FailedOutcome): string {
   }
 }
 
-export interface WriteFailure {
-  title: string;
-  reason: string;
-}
-
-export function describeFailedWrite({ entity, changes }: WriteRequest, outcome: FailedOutcome): WriteFailure {
+export function describeFailedWrite({ entity, changes }: WriteRequest, outcome: FailedOutcome): string {
   const statusAction = changes.configuredStatus === 'PAUSED' ? 'pause' : 'turn on';
   const action = changes.configuredStatus === undefined ? 'save' : statusAction;
   const verbPhrase = outcome.kind === 'uncertain' ? 'confirm the change to' : action;
-  return { title: `Couldn’t ${verbPhrase} ${truncateName(entity.name)}`, reason: describeFailureReason(outcome) };
+  return `Couldn’t ${verbPhrase} ${truncateName(entity.name)}. ${describeFailureReason(outcome)}`;
 }

@@ -17,7 +17,7 @@ import {
   type AmountDraft,
   type FieldState,
 } from '../core/amountDraft';
-import { describeFailedWrite, type WriteFailure } from '../core/writeMessages';
+import { describeFailureReason } from '../core/writeMessages';
 import { useWriteFeedback } from './useEntityWrite';
 
 export type EditorQuestion = 'largeIncrease' | 'conflict' | 'discard';
@@ -27,7 +27,7 @@ export interface AmountEditor {
   changes: AmountChange[];
   /** The question that replaces the form. */
   question: EditorQuestion | null;
-  failure: WriteFailure | null;
+  failureReason: string | null;
   canSave: boolean;
   isSaving: boolean;
   setFieldText(field: AmountField, text: string): void;
@@ -54,7 +54,7 @@ export function useAmountEditor({ holder, lifetimeSpend, isOpen, onClose }: Amou
   const showOutcome = useWriteFeedback();
   const [editedDraft, setEditedDraft] = useState<AmountDraft | null>(null);
   const [question, setQuestion] = useState<EditorQuestion | null>(null);
-  const [failure, setFailure] = useState<WriteFailure | null>(null);
+  const [failureReason, setFailureReason] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   // Two taps can arrive before `isSaving` renders.
   const isSavingRef = useRef(false);
@@ -82,7 +82,7 @@ export function useAmountEditor({ holder, lifetimeSpend, isOpen, onClose }: Amou
   async function saveChanges(): Promise<void> {
     isSavingRef.current = true;
     setIsSaving(true);
-    setFailure(null);
+    setFailureReason(null);
     const request = { entity: draft.entity, changes: toEntityChanges(changes) };
     const outcome = await submitWrite(runtime, request);
 
@@ -90,7 +90,7 @@ export function useAmountEditor({ holder, lifetimeSpend, isOpen, onClose }: Amou
       showOutcome(request, outcome);
       onClose();
     } else if (outcome.kind !== 'conflict' || outcome.currentEntity.type === 'ad') {
-      setFailure(describeFailedWrite(request, outcome));
+      setFailureReason(describeFailureReason(outcome));
       finishSaving(null);
     } else if (rebaseChanges(changes, outcome.currentEntity).length === 0) {
       // Reddit already holds the typed amounts, as after a save whose response was lost.
@@ -106,7 +106,7 @@ export function useAmountEditor({ holder, lifetimeSpend, isOpen, onClose }: Amou
     fieldStates,
     changes,
     question,
-    failure,
+    failureReason,
     canSave,
     isSaving,
     setFieldText(field, text) {

@@ -30,9 +30,8 @@ export function useWriteFeedback(): (request: WriteRequest, outcome: WriteOutcom
         haptics.playSuccess();
         showToast(describeAppliedWrite(request), 'success');
       } else {
-        const { title, reason } = describeFailedWrite(request, outcome);
         haptics.playError();
-        showToast(`${title}. ${reason}`, 'error');
+        showToast(describeFailedWrite(request, outcome), 'error');
       }
     });
   };
