@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BrandMark } from '@/components/BrandMark';
 import { Button } from '@/components/Button';
@@ -17,6 +17,9 @@ import { startSampleSession } from '@/lib/session/startSession';
 import type { SignInStatus } from '../api/createSignInFlow';
 import { useSignIn } from '../hooks/useSignIn';
 import { SampleSpendCard } from './SampleSpendCard';
+
+/** On a shorter screen, the illustration would push the buttons out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 740;
 
 const CONNECT_LABELS: Record<SignInStatus, string> = {
   idle: 'Connect account',
@@ -41,6 +44,7 @@ export function WelcomeScreen(): ReactElement {
   const { status, startSignIn } = useSignIn();
   const needsReconnect = useAppState((state) => state.preferences.needsReconnect);
   const isBusy = status === 'authorizing' || status === 'completing';
+  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   // Stores the plans for the Paywall of sample mode, which makes no request.
   useProducts();
 
@@ -78,7 +82,7 @@ export function WelcomeScreen(): ReactElement {
           message="Your Reddit sign-in has ended. Connect again to see your ads."
         />
       ) : (
-        <SampleSpendCard />
+        hasRoomForIllustration && <SampleSpendCard />
       )}
       <Text role="heading" variant="headline" style={styles.headline}>
         {'Your Reddit ads,\nin your pocket.'}
