@@ -24,7 +24,7 @@ const importZones = [
   ...FEATURES.map((feature) => ({
     target: `features/${feature}`,
     from: 'features',
-    except: [feature, 'editing'],
+    except: [...new Set([feature, 'editing'])],
     message: 'A feature may import no other feature except editing.',
   })),
   { target: SHIPPED_PATHS, from: ['dev', 'test', 'scripts'], message: 'Shipped code may not import development code.' },
