@@ -4,6 +4,7 @@ import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import { z } from 'zod';
 
+import { parseJson } from '@/core/parseJson';
 import type { Alerts, PermissionStatus } from '@/core/services/alerts';
 import type { Clock } from '@/core/services/platform';
 
@@ -55,12 +56,12 @@ export function createExpoAlerts(clock: Clock): Alerts {
   function handleResponse({ notification, actionIdentifier }: Notifications.NotificationResponse): void {
     Notifications.clearLastNotificationResponse();
     const { identifier, content } = notification.request;
-    const payload = payloadSchema.safeParse(content.data);
-    if (!payload.success) return;
+    const payload = parseJson(String(content.data?.payload), payloadSchema);
+    if (!payload) return;
     const action = actionIdentifier === PAUSE_ACTION_ID ? 'pause' : 'open';
     // Android keeps a notification on screen after one of its actions.
     if (action === 'pause') void Notifications.dismissNotificationAsync(identifier);
-    publishResponse({ ...payload.data, key: identifier, action, receivedAtMs: clock.getCurrentTime().getTime() });
+    publishResponse({ ...payload, key: identifier, action, receivedAtMs: clock.getCurrentTime().getTime() });
   }
 
   Notifications.setNotificationHandler({
@@ -104,7 +105,8 @@ export function createExpoAlerts(clock: Clock): Alerts {
           title,
           body,
           sound: true,
-          data: target ? { target, postedAtMs: clock.getCurrentTime().getTime() } : {},
+          // A string survives both platforms' storage unchanged, nulls included.
+          data: { payload: JSON.stringify({ target, postedAtMs: clock.getCurrentTime().getTime() }) },
           ...(target?.canPause && { categoryIdentifier: PAUSABLE_CATEGORY_ID }),
         },
         trigger: { channelId: CHANNEL_ID },

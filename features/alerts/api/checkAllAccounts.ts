@@ -8,6 +8,7 @@ import { createDirectoryQuery } from '@/lib/queries/loginQueries';
 import { selectIsPro, type Session } from '@/lib/runtime/appState';
 import { getCurrentTimeMs, reportFailure, type Runtime } from '@/lib/runtime/runtime';
 
+import { invalidateAlertStatus } from './alertStatus';
 import { checkAccount } from './checkAccount';
 
 const CONCURRENT_ACCOUNT_COUNT = 8;
@@ -49,6 +50,7 @@ export async function checkAllAccounts(runtime: Runtime, session: Session): Prom
     checkedCount += 1;
     const lastCheck = { checkedAtMs: getCurrentTimeMs(runtime), checkedCount, accountCount: accounts.length };
     if (!signal.aborted) await writeStoredValue(database, STORED_LAST_CHECK, lastCheck);
+    await invalidateAlertStatus(runtime);
   }
 
   async function attemptAccount(account: AdAccount): Promise<void> {

@@ -64,8 +64,3 @@ export async function runBackgroundCheck(services: Services): Promise<void> {
   await reportFailure(runtime, startOrJoinCheck(runtime));
   await waitForWidgetUpdates(runtime);
 }
-
-export async function waitForRunningCheck({ store }: Runtime): Promise<void> {
-  const { session } = store.getState();
-  if (session) await Promise.allSettled([runningChecks.get(session)]);
-}

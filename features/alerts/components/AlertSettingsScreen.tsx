@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ErrorState } from '@/components/ErrorState';
 import { RowGroup } from '@/components/RowGroup';
 import { DetailHeader } from '@/components/screen/headers';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
@@ -17,6 +18,7 @@ import { useIsPro, useIsSample } from '@/hooks/useSession';
 import type { LastCheck } from '@/lib/alerts/checkState';
 import { reportFailure } from '@/lib/runtime/runtime';
 
+import { requestAlertPermission } from '../api/alertStatus';
 import { useAlertStatus } from '../hooks/useAlertStatus';
 import { AlertKindList } from './AlertKindList';
 import { AlertNotice } from './AlertNotice';
@@ -51,18 +53,20 @@ function AlertSettingsContent(): ReactElement {
   const formatters = useFormatters();
   const { showToast } = useToast();
   const { settings, isLoaded, updateSettings } = useAlertSettings();
-  const { status, requestPermission } = useAlertStatus();
+  const { data: status, error, refetch } = useAlertStatus();
+  if (error) return <ErrorState title="Couldn’t load alert settings" error={error} onRetry={refetch} />;
   if (!isLoaded || !status) return <AlertSettingsSkeleton />;
 
   const { permissionStatus, lastCheck } = status;
   const openPaywall = (): void => router.push('/paywall');
 
   async function saveChanges(changes: Partial<AlertSettings>): Promise<void> {
-    await updateSettings(changes).catch((error: unknown) => {
+    await updateSettings(changes).catch((saveError: unknown) => {
       showToast('Couldn’t save that on this phone. Try again.', 'error');
-      throw error;
+      throw saveError;
     });
-    if (permissionStatus === 'undetermined' && Object.values(changes).includes(true)) await requestPermission();
+    if (permissionStatus === 'undetermined' && Object.values(changes).includes(true))
+      await requestAlertPermission(runtime);
   }
 
   return (
@@ -76,7 +80,7 @@ function AlertSettingsContent(): ReactElement {
           tone="warning"
           title="Alerts need your permission"
           actionLabel="Allow notifications"
-          onPress={() => void reportFailure(runtime, requestPermission())}
+          onPress={() => void reportFailure(runtime, requestAlertPermission(runtime))}
         />
       )}
       {isPro && permissionStatus === 'denied' && (
@@ -93,7 +97,7 @@ function AlertSettingsContent(): ReactElement {
         isLocked={!isPro}
         onChange={(changes) => (isPro ? void reportFailure(runtime, saveChanges(changes)) : openPaywall())}
       />
-      {isPro && isSample && <SampleAlertButton requestPermission={requestPermission} />}
+      {isPro && isSample && <SampleAlertButton />}
       <Text variant="secondary" color="textSecondary">
         {isPro && !isSample
           ? describeLastCheck(lastCheck, formatters)

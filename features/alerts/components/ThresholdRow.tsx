@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { CARD_PADDING, RADIUS, SIZE, SPACING } from '@/constants/spacing';
 import { useColors } from '@/hooks/useColors';
 import { useHaptics } from '@/hooks/useHaptics';
+
+const MIN_DESCRIPTION_WIDTH = 80;
 
 interface ThresholdRowProps {
   description: string;
@@ -27,6 +29,7 @@ export function ThresholdRow({
   onChange,
 }: ThresholdRowProps): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const haptics = useHaptics();
   const lowerStep = steps.filter((step) => step < value).pop();
   const higherStep = steps.find((step) => step > value);
@@ -48,7 +51,11 @@ export function ThresholdRow({
 
   return (
     <View style={styles.row}>
-      <Text variant="secondary" color="textSecondary" style={styles.description}>
+      <Text
+        variant="secondary"
+        color="textSecondary"
+        style={{ flexGrow: 1, flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }}
+      >
         {description}
       </Text>
       <View style={[styles.stepper, { borderColor: colors.border }]}>
@@ -65,12 +72,12 @@ export function ThresholdRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
     paddingHorizontal: CARD_PADDING,
   },
-  description: { flex: 1 },
   stepper: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.pill },
   value: { minWidth: SIZE.touchTarget, flexShrink: 0 },
 });

@@ -6,6 +6,7 @@ import { selectIsConnected, selectIsPro, type AppState } from '@/lib/runtime/app
 import { reportFailure } from '@/lib/runtime/runtime';
 
 import { deactivateAlerts, runFirstCheck } from '../api/alertActivation';
+import { requestAlertPermission } from '../api/alertStatus';
 import { useNotificationResponses } from './useNotificationResponses';
 
 function selectAreAlertsActive(state: AppState): boolean {
@@ -40,7 +41,7 @@ export function useAlertLifecycle(): void {
     () =>
       runtime.store.subscribe((state, previousState) => {
         if (previousState.isLoaded && !selectAreAlertsActive(previousState) && selectAreAlertsActive(state)) {
-          void reportFailure(runtime, runtime.services.alerts.requestPermission());
+          void reportFailure(runtime, requestAlertPermission(runtime));
         }
       }),
     [runtime],
