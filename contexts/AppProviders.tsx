@@ -16,7 +16,6 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   const { queryClient, services } = useRuntime();
   return (
     <SafeAreaProvider>
-      {' '}
       <ErrorBoundary
         FallbackComponent={CrashScreen}
         onError={(error) => void services.crashReporter.reportError(error, 'render')}
