@@ -8,7 +8,7 @@ import {
   formatWeekday,
 } from './dateFormat';
 import { formatMoney } from './money';
-import { formatShortAmount, formatWholeMoney, splitMoney, type MoneyParts } from './moneyFormat';
+import { formatShortAmount, formatWholeMoney } from './moneyFormat';
 import {
   formatBudgetPercent,
   formatCount,
@@ -24,7 +24,6 @@ export interface Formatters {
   formatMoney(amountMicro: number | null): string;
   formatWholeMoney(amountMicro: number | null): string;
   formatShortAmount(amountMicro: number): string;
-  splitMoney(amountMicro: number): MoneyParts;
   formatCount(count: number | null): string;
   formatShortCount(count: number | null): string;
   formatCountedNoun(count: number, singularNoun: string): string;
@@ -52,7 +51,6 @@ export function createFormatters({ currency, timeZone, locale, clock }: Formatte
     formatMoney: (amountMicro) => formatMoney(amountMicro, currency, locale),
     formatWholeMoney: (amountMicro) => formatWholeMoney(amountMicro, currency, locale),
     formatShortAmount: (amountMicro) => formatShortAmount(amountMicro, locale),
-    splitMoney: (amountMicro) => splitMoney(amountMicro, currency, locale),
     formatCount: (count) => formatCount(count, locale),
     formatShortCount: (count) => formatShortCount(count, locale),
     formatCountedNoun: (count, singularNoun) => formatCountedNoun(count, singularNoun, locale),

@@ -4,7 +4,7 @@ const ZERO_CODE_POINTS = [
   0x17e0, 0x1c50, 0xff10,
 ];
 
-/** Replaces the digits of other scripts with ASCII digits. Every character keeps its index. */
+/** Replaces the digits of other scripts with ASCII digits. */
 export function convertToAsciiDigits(text: string): string {
   return text.replace(/[\u0660-\uff19]/g, (character) => {
     const codePoint = character.charCodeAt(0);

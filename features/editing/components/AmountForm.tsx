@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/Notice';
 import { describeRequestError } from '@/core/requestError';
-import { useRefresh } from '@/hooks/useRefresh';
+import { useDataStatus } from '@/hooks/useDataStatus';
 
 import type { AmountEditor } from '../hooks/useAmountEditor';
 import type { HolderSpend } from '../hooks/useHolderSpend';
@@ -10,7 +10,7 @@ import { AmountFieldRow } from './AmountFieldRow';
 
 export function AmountForm({ editor, spend }: { editor: AmountEditor; spend: HolderSpend }): ReactElement {
   const { fieldStates, failureReason, setFieldText } = editor;
-  const { refreshScreen } = useRefresh();
+  const { onRefresh } = useDataStatus([]);
   const hasLifetimeBudget = fieldStates.some(({ field }) => field === 'lifetimeBudgetMicro');
 
   return (
@@ -24,7 +24,7 @@ export function AmountForm({ editor, spend }: { editor: AmountEditor; spend: Hol
           icon="alert-triangle"
           title="Couldn’t load the spend so far"
           message={describeRequestError(spend.lifetimeSpendError)}
-          action={{ label: 'Try again', onPress: refreshScreen }}
+          action={{ label: 'Try again', onPress: onRefresh }}
           isAlert
         />
       )}

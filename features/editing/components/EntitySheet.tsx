@@ -10,8 +10,8 @@ import { CARD_GAP, RADIUS, SIZE } from '@/constants/spacing';
 import type { EntityRef } from '@/core/entities';
 import { parseEntityParams } from '@/core/routes';
 import { getEntityKey } from '@/core/structure';
+import { useDataStatus } from '@/hooks/useDataStatus';
 import { useEntity, type EntityDetail } from '@/hooks/useEntity';
-import { useRefresh } from '@/hooks/useRefresh';
 import { useIsPro } from '@/hooks/useSession';
 
 export interface SheetControls {
@@ -42,7 +42,7 @@ function NotFoundState(): ReactElement {
 function EntityLoader(props: EntitySheetProps & SheetControls & { entityRef: EntityRef }): ReactElement {
   const { title, LoadedSheet, entityRef, isOpen, onClose } = props;
   const detail = useEntity(entityRef);
-  const { refreshScreen } = useRefresh();
+  const { onRefresh } = useDataStatus([detail]);
   if (detail.status === 'ready' && detail.value) {
     return <LoadedSheet detail={detail.value} isOpen={isOpen} onClose={onClose} />;
   }
@@ -56,7 +56,7 @@ function EntityLoader(props: EntitySheetProps & SheetControls & { entityRef: Ent
           <Skeleton height={SIZE.largeButton} radius={RADIUS.control} />
         </SkeletonGroup>
       )}
-      {hasLoadFailed(detail) && <LoadFailure title="Couldn’t load this" failure={detail} onRetry={refreshScreen} />}
+      {hasLoadFailed(detail) && <LoadFailure title="Couldn’t load this" failure={detail} onRetry={onRefresh} />}
       {detail.status === 'ready' && <NotFoundState />}
     </BottomSheet>
   );
