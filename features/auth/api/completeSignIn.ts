@@ -1,6 +1,5 @@
 import { assertNotAborted, RequestError } from '@/core/requestError';
-import type { RedditTokens } from '@/core/services/backend';
-import type { Backend } from '@/core/services/backend';
+import type { Backend, RedditTokens } from '@/core/services/backend';
 import { rejectAfterTimeout } from '@/lib/rejectAfterTimeout';
 import type { Runtime } from '@/lib/runtime/runtime';
 import { startConnectedSession } from '@/lib/session/startSession';
