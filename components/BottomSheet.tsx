@@ -12,6 +12,7 @@ import { goBack } from '@/components/screen/goBack';
 import { Text } from '@/components/Text';
 import { DURATION_MS } from '@/constants/motion';
 import { CARD_GAP, RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/spacing';
+import { useToast } from '@/contexts/ToastContext';
 import { useColors } from '@/hooks/useColors';
 
 const CLOSE_DRAG_DISTANCE = 100;
@@ -49,6 +50,10 @@ export function BottomSheet({
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+
+  // An earlier toast would cover the sheet's buttons.
+  const { hideToast } = useToast();
+  useEffect(() => hideToast(), [hideToast]);
 
   usePreventRemove(isOpen, () => onRequestClose());
 

@@ -1,23 +1,32 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/Text';
-import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
+import { COMPACT_FONT_SCALE_LIMIT, type TextVariant } from '@/constants/typography';
 
 // One or two digits after the last separator are decimals; three are a thousands group.
 const DECIMALS_PATTERN = /[.,٫][\d٠-٩۰-۹]{1,2}(?![\d٠-٩۰-۹.,])/;
-const MAX_MAIN_AMOUNT_LENGTH = 10;
+
+type AmountVariant = 'mainAmount' | 'detailAmount';
+
+/** Returns the largest variant, up to `variant`, in which `length` characters fit a card on a 320 dp screen. */
+function getFittedVariant(variant: AmountVariant, length: number): TextVariant {
+  if (length > 14) return 'screenTitle';
+  return length > 10 ? 'detailAmount' : variant;
+}
 
 interface LargeAmountProps {
   /** A formatted amount, such as "$1,284.60". */
   text: string;
-  variant?: 'mainAmount' | 'detailAmount';
+  variant?: AmountVariant;
   isOnInverse?: boolean;
 }
 
 export function LargeAmount({ text, variant = 'detailAmount', isOnInverse = false }: LargeAmountProps): ReactElement {
   const decimalsIndex = text.search(DECIMALS_PATTERN);
-  const fittedVariant = text.length > MAX_MAIN_AMOUNT_LENGTH ? 'detailAmount' : variant;
-  const textProps = { variant: fittedVariant, maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT };
+  const textProps = {
+    variant: getFittedVariant(variant, text.length),
+    maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT,
+  };
 
   return (
     <Text {...textProps} color={isOnInverse ? 'textOnInverse' : 'text'} numberOfLines={1} adjustsFontSizeToFit>

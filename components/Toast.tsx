@@ -18,7 +18,13 @@ const APPEARANCES = {
 
 export type ToastKind = keyof typeof APPEARANCES;
 
-export function Toast({ message, kind }: { message: string; kind: ToastKind }): ReactElement {
+interface ToastProps {
+  message: string;
+  kind: ToastKind;
+  onDismiss: () => void;
+}
+
+export function Toast({ message, kind, onDismiss }: ToastProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
@@ -26,6 +32,9 @@ export function Toast({ message, kind }: { message: string; kind: ToastKind }): 
   return (
     <Animated.View
       role="alert"
+      // A tap must not reach a control that the toast hides.
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onDismiss}
       entering={FadeInDown.duration(DURATION_MS.slide)}
       style={[
         styles.toast,
@@ -55,6 +64,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 14,
     borderRadius: RADIUS.control,
-    pointerEvents: 'none',
   },
 });

@@ -28,7 +28,7 @@ export const LIGHT_COLORS = {
   sheet: WHITE,
   /** The spend card and the segmented track, which are dark in both themes. */
   inverse: INK,
-  /** Toasts and banners, which must stand apart from the spend card's surroundings in both themes. */
+  /** Toasts and banners. In the dark theme they are lighter than the cards that they cover. */
   overlay: INK,
   border: '#E8D5A0',
   fieldBorder: '#A78E5D',

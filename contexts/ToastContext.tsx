@@ -7,6 +7,7 @@ const READING_MS_PER_CHARACTER = 60;
 
 interface ToastApi {
   showToast: (message: string, kind?: ToastKind) => void;
+  hideToast: () => void;
 }
 
 const ToastContext = createContext<ToastApi | null>(null);
@@ -15,6 +16,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const [toast, setToast] = useState<{ id: number; message: string; kind: ToastKind } | null>(null);
   const [api] = useState<ToastApi>(() => ({
     showToast: (message, kind = 'success') => setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, kind })),
+    hideToast: () => setToast(null),
   }));
 
   useEffect(() => {
@@ -27,7 +29,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={api}>
       {children}
-      {toast && <Toast key={toast.id} message={toast.message} kind={toast.kind} />}
+      {toast && <Toast key={toast.id} message={toast.message} kind={toast.kind} onDismiss={api.hideToast} />}
     </ToastContext>
   );
 }

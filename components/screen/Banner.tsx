@@ -9,6 +9,8 @@ import { SCREEN_MARGIN, SIZE, SPACING } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 
+const ACTION_OVERFLOW = (SIZE.touchTarget - SIZE.banner) / 2;
+
 interface BannerProps {
   icon: IconName;
   message: string;
@@ -43,5 +45,5 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, paddingVertical: SPACING.xs },
   // The touch target is taller than the banner, and overflows it evenly.
-  action: { maxWidth: '50%', marginVertical: (SIZE.banner - SIZE.touchTarget) / 2 },
+  action: { maxWidth: '50%', marginVertical: -ACTION_OVERFLOW, paddingVertical: ACTION_OVERFLOW + SPACING.xs },
 });

@@ -73,6 +73,12 @@ test('an unreadable campaign gives no all-clear', async () => {
   expect(screen.queryByText('Nothing needs you.')).toBeNull();
 });
 
+test('an unreadable campaign makes the running count a lower bound', async () => {
+  await renderWithFault({ path: '/campaigns', type: 'unreadableEntity' });
+
+  expect(await screen.findByText('Running, at least')).toBeOnTheScreen();
+});
+
 test('a failed refresh keeps the figures under a banner', async () => {
   const app = await renderLoadedHome(CALM_LOGIN);
   app.reddit.addFault({ path: '/reports', ...REFUSAL });

@@ -69,6 +69,16 @@ test('pausing a budget item removes it', async () => {
   expect(await screen.findByText('Nothing needs you.')).toBeOnTheScreen();
 });
 
+test('opening a sheet hides the toast that would cover its buttons', async () => {
+  const app = await renderNeedsYou(SHOP_LOGIN, { isPro: true });
+  await userEvent.press(await screen.findByRole('button', { name: /^Pause/ }));
+  await screen.findByText('Shop readers paused');
+  await app.navigateTo('/turn-on?type=adGroup&id=shop_group');
+  await screen.findByRole('button', { name: 'Confirm' });
+
+  expect(screen.queryByText('Shop readers paused', { includeHiddenElements: true })).toBeNull();
+});
+
 describe('all accounts', () => {
   async function renderAllAccounts() {
     const app = await renderNeedsYou(TWO_ACCOUNT_LOGIN, { isPro: true });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { ModalHeader } from '@/components/screen/headers';
 import { useSelectedAccount } from '@/contexts/SelectedAccountContext';
@@ -9,6 +9,7 @@ import type { AdAccount } from '@/core/entities';
 import { AccountCheckRow } from '@/features/accounts/components/AccountCheckRow';
 import { AccountList } from '@/features/accounts/components/AccountList';
 import { TotalsCard } from '@/features/accounts/components/TotalsCard';
+import { sortAccountsAsListed } from '@/features/accounts/core/accountEntries';
 import { useAccountChecks } from '@/hooks/useAccountChecks';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useLoadable } from '@/hooks/useLoadable';
@@ -23,14 +24,23 @@ export function AccountSwitcher(): ReactElement {
   const haptics = useHaptics();
   const selectedAccount = useSelectedAccount();
   const directory = useLoadable(createDirectoryQuery(runtime, { maxAgeMs: DIRECTORY_MAX_AGE_MS }));
-  const { checks, progress, dataStatus } = useAccountChecks(directory.status === 'ready' ? directory.value : undefined);
+  const loadedDirectory = directory.status === 'ready' ? directory.value : undefined;
+  const sortedDirectory = useMemo(() => loadedDirectory && sortAccountsAsListed(loadedDirectory), [loadedDirectory]);
+  const { checks, progress, dataStatus } = useAccountChecks(sortedDirectory);
   const checksByAccountId = new Map(checks.map((check) => [check.account.id, check]));
 
-  // The switcher closes after the selection, so that the screen below never shows the previous account.
-  async function switchAccount(account: AdAccount): Promise<void> {
+  // It closes once the selection has changed, so that Home never shows the previous account. Awaiting `selectAccount`
+  // would also wait for its database write, which queues behind the cache writes of the accounts being checked.
+  const [chosenAccountId, setChosenAccountId] = useState<string | null>(null);
+  const hasSwitched = chosenAccountId === selectedAccount.id;
+  useEffect(() => {
+    if (hasSwitched) router.dismissTo('/');
+  }, [hasSwitched]);
+
+  function switchAccount(account: AdAccount): void {
     haptics.playSelection();
-    await reportFailure(runtime, selectAccount(runtime, account));
-    router.dismissTo('/');
+    setChosenAccountId(account.id);
+    void reportFailure(runtime, selectAccount(runtime, account));
   }
 
   return (

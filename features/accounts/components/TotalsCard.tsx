@@ -14,8 +14,6 @@ import { sumSpendByCurrency } from '@/features/accounts/core/accountTotals';
 import type { DataStatus } from '@/hooks/useDataStatus';
 import { useFormatters } from '@/hooks/useFormatters';
 
-const MAX_LARGE_TOTAL_COUNT = 2;
-
 interface TotalsCardProps {
   checks: readonly AccountCheck[];
   progress: CheckProgress;
@@ -47,15 +45,16 @@ export function TotalsCard({ checks, progress, dataStatus }: TotalsCardProps): R
       </Text>
       <View style={styles.amounts}>
         {totals.map(({ currency, spendMicro }) => (
-          <Text
-            key={currency}
-            variant={totals.length > MAX_LARGE_TOTAL_COUNT ? 'statistic' : 'screenTitle'}
-            color="textOnInverse"
-          >
-            {formatMoney(spendMicro, currency, locale)}
-          </Text>
+          <View key={currency} style={styles.amount}>
+            {spendMicro === null ? (
+              <Skeleton isOnInverse width={96} height={20} />
+            ) : (
+              <Text variant="statistic" color="textOnInverse">
+                {formatMoney(spendMicro, currency, locale)}
+              </Text>
+            )}
+          </View>
         ))}
-        {totals.length === 0 && pendingCount > 0 && <Skeleton isOnInverse width={150} height={30} />}
       </View>
       <Text variant="secondary" color="textOnInverseSecondary">
         {describeCoverage()}
@@ -69,6 +68,9 @@ export function TotalsCard({ checks, progress, dataStatus }: TotalsCardProps): R
             onPress={() => router.dismissTo({ pathname: '/needs-you', params: { scope: 'all' } })}
           />
         )}
+        {itemCount === 0 && pendingCount > 0 && (
+          <Skeleton isOnInverse width={180} height={14} style={styles.linkSkeleton} />
+        )}
         {failedCount > 0 && pendingCount === 0 && (
           <TextLink {...linkProps} icon="refresh-cw" label="Try again" onPress={dataStatus.onRefresh} />
         )}
@@ -79,7 +81,10 @@ export function TotalsCard({ checks, progress, dataStatus }: TotalsCardProps): R
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingBottom: SPACING.md },
-  amounts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl },
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  // Two columns, so that the card keeps its height, and the rows their position, while the totals fill in.
+  amount: { minWidth: '45%', minHeight: 28, justifyContent: 'center' },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.lg },
+  linkSkeleton: { marginVertical: 7 },
   link: { flexShrink: 1, marginTop: -SPACING.sm, marginBottom: -SPACING.sm },
 });

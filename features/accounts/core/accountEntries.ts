@@ -30,6 +30,14 @@ export function buildAccountEntries({ businesses, accounts }: AccountDirectory, 
   });
 }
 
+/** Returns `directory` with its accounts in the order of the list, so that the first rows load first. */
+export function sortAccountsAsListed(directory: AccountDirectory): AccountDirectory {
+  const accounts = buildAccountEntries(directory, '').flatMap((entry) =>
+    entry.type === 'account' ? [entry.account] : [],
+  );
+  return { ...directory, accounts };
+}
+
 export function getInitials(name: string): string {
   const words = name.trim().split(/\s+/).slice(0, 2);
   // Destructuring takes a whole code point, where an index would split an emoji's surrogate pair.

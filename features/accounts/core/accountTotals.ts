@@ -2,20 +2,18 @@ import type { AccountCheck } from '@/core/accountCheck';
 
 interface CurrencyTotal {
   currency: string;
-  spendMicro: number;
+  /** Null while no account in this currency is checked. */
+  spendMicro: number | null;
 }
 
-/** Sums today's spend of the checked accounts per currency, in the order of each currency's first account. */
+/** Sums today's spend of the checked accounts per currency. A currency whose accounts all failed is left out. */
 export function sumSpendByCurrency(checks: readonly AccountCheck[]): CurrencyTotal[] {
-  const currencies = new Set(checks.map(({ account }) => account.currency));
-  const checkedAccounts = checks.filter((check) => check.status === 'checked');
-
-  return [...currencies].flatMap((currency) => {
-    const amountsMicro = checkedAccounts
-      .filter(({ account }) => account.currency === currency)
-      .map(({ summary }) => summary.value.spendTodayMicro);
-    return amountsMicro.length === 0
-      ? []
-      : [{ currency, spendMicro: amountsMicro.reduce((sum, amount) => sum + amount) }];
-  });
+  const totalsMicro = new Map<string, number | null>();
+  for (const check of checks) {
+    const { currency } = check.account;
+    const totalMicro = totalsMicro.get(currency) ?? null;
+    if (check.status === 'pending') totalsMicro.set(currency, totalMicro);
+    if (check.status === 'checked') totalsMicro.set(currency, (totalMicro ?? 0) + check.summary.value.spendTodayMicro);
+  }
+  return [...totalsMicro].map(([currency, spendMicro]) => ({ currency, spendMicro }));
 }

@@ -27,6 +27,7 @@ export function ActivityTiles({ dailyTotals }: { dailyTotals: Loadable<DailyPoin
   const clicks = mapLoadable(dailyTotals, (days) => ({
     text: formatters.formatShortCount(sumMetrics(days.slice(-1)).clicks),
   }));
+  const isPartial = structure.status === 'ready' && structure.value.unreadableCount > 0;
   const running = mapLoadable(structure, ({ campaigns }, { fetchedAtMs }) => {
     const runningCount = countRunningCampaigns(campaigns, fetchedAtMs);
     return { text: formatters.formatCount(runningCount), unit: runningCount === 1 ? 'campaign' : 'campaigns' };
@@ -41,7 +42,7 @@ export function ActivityTiles({ dailyTotals }: { dailyTotals: Loadable<DailyPoin
       </View>
       <Pressable onPress={() => router.navigate('/campaigns')} style={tileStyle}>
         <Card style={styles.tile}>
-          <Statistic label="Running" figure={running} />
+          <Statistic label={isPartial ? 'Running, at least' : 'Running'} figure={running} />
           <View style={styles.chevron}>
             <Icon name="chevron-right" color="textTertiary" />
           </View>
@@ -53,6 +54,12 @@ export function ActivityTiles({ dailyTotals }: { dailyTotals: Loadable<DailyPoin
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-  tile: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: SPACING.md,
+  },
   chevron: { marginRight: -SPACING.xs },
 });

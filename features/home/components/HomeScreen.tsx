@@ -10,7 +10,7 @@ import { useRuntime } from '@/contexts/ServicesContext';
 import { AccountHeader } from '@/features/home/components/AccountHeader';
 import { ActivityTiles } from '@/features/home/components/ActivityTiles';
 import { NeedsYouCard, NeedsYouCardSkeleton } from '@/features/home/components/NeedsYouCard';
-import { PacingCard } from '@/features/home/components/PacingCard';
+import { PacingCard, PacingCardSkeleton } from '@/features/home/components/PacingCard';
 import { SpendCard, SpendCardSkeleton } from '@/features/home/components/SpendCard';
 import { useShareSummary } from '@/features/home/hooks/useShareSummary';
 import { useAccountSummary } from '@/hooks/useAccountSummary';
@@ -59,6 +59,7 @@ export function HomeScreen(): ReactElement {
             <LoadFailureNotice title="Couldn’t check for problems" failure={summary} onRetry={dataStatus.onRefresh} />
           )}
 
+          {dailyTotals.status === 'loading' && <PacingCardSkeleton />}
           {dailyTotals.status === 'ready' && <PacingCard dailyTotals={dailyTotals} />}
           <TextLink
             label="Change history"

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { Skeleton } from '@/components/Skeleton';
 import { SPACING } from '@/constants/spacing';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
 import { mapLoadable, type Loaded } from '@/core/loadable';
 import { getMonthPacing } from '@/core/pacing';
 import type { DailyPoint } from '@/core/trend';
@@ -11,6 +13,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 export function PacingCard({ dailyTotals }: { dailyTotals: Loaded<DailyPoint[]> }): ReactElement {
   const formatters = useFormatters();
+  // With large text the projection wraps onto its own line, at the left.
+  const { fontScale } = useWindowDimensions();
   const { value: days, accountDate, isOutdated } = dailyTotals;
   const { monthToDateMicro, projectedMicro } = getMonthPacing(days, accountDate);
   const period = isOutdated ? `up to ${formatters.formatAccountDate(accountDate)}` : 'so far';
@@ -26,13 +30,28 @@ export function PacingCard({ dailyTotals }: { dailyTotals: Loaded<DailyPoint[]> 
           label="On pace for"
           figure={mapLoadable(dailyTotals, () => ({ text: formatters.formatWholeMoney(projectedMicro) }))}
           color="textTertiary"
-          align="right"
+          align={fontScale > COMPACT_FONT_SCALE_LIMIT ? undefined : 'right'}
         />
       )}
     </Card>
   );
 }
 
+export function PacingCardSkeleton(): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <Skeleton width={100} height={46} />
+      <Skeleton width={84} height={46} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, paddingVertical: SPACING.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
 });

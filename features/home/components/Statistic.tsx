@@ -34,7 +34,7 @@ export function Statistic({ label, figure, color, align }: StatisticProps): Reac
 }
 
 const styles = StyleSheet.create({
-  statistic: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  statistic: { flexShrink: 1, gap: 2 },
   skeleton: { marginVertical: 3 },
   unit: { letterSpacing: 0, fontVariant: [] },
 });
