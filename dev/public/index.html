@@ -17,6 +17,38 @@
       #root {
         display: flex;
       }
+      aside {
+        display: none;
+      }
+      /* A wide window shows the app at a phone's size, beside the control panel. */
+      @media (min-width: 800px) {
+        html {
+          color-scheme: light dark;
+        }
+        body {
+          display: flex;
+          justify-content: center;
+          align-items: center;
+          gap: 24px;
+          margin: 0;
+        }
+        #root,
+        aside {
+          display: flex;
+          height: min(844px, 100% - 32px);
+          border: 2px solid #8886;
+          border-radius: 28px;
+          overflow: hidden;
+        }
+        #root {
+          flex: none;
+          width: 390px;
+        }
+        aside {
+          flex: 0 1 640px;
+          min-width: 0;
+        }
+      }
     </style>
     <script src="/canvaskit/canvaskit.js"></script>
   </head>

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { browserLocalPersistence } from 'firebase/auth';
-import { AppRegistry } from 'react-native';
+import { createRoot } from 'react-dom/client';
 
 import { appLifecycle } from '@/lib/platform/appLifecycle';
 import { createBrowserSession } from '@/lib/platform/browserSession';
@@ -16,7 +16,7 @@ import { createFakeKeychain } from '../fakes/keychain';
 import { createFakeShareSheet, type FakeShareSheet } from '../fakes/shareSheet';
 import { createFakeWidgetStore } from '../fakes/widgetStore';
 import { startDevApp, type DevApp } from '../startDevApp';
-import { PreviewFrame } from './PreviewFrame';
+import { PreviewPanel } from './PreviewPanel';
 
 interface PreviewFakes {
   alerts: FakeAlerts;
@@ -41,7 +41,6 @@ export function startPreview(): void {
     openedUrls: [],
   };
   localStorage.storeAccountId ??= randomUUID();
-  AppRegistry.setWrapperComponentProvider(() => PreviewFrame);
 
   const app = startDevApp({
     addresses: window.pacelightAddresses,
@@ -68,4 +67,7 @@ export function startPreview(): void {
   window.pacelight = { ...app, ...fakes, runtime: getRuntime(app.services), router };
   // A browser has no `ErrorUtils`, through which a phone reports uncaught errors.
   window.addEventListener('error', ({ error }) => void app.services.crashReporter.reportError(error, 'global'));
+
+  const panelElement = document.body.appendChild(document.createElement('aside'));
+  createRoot(panelElement).render(<PreviewPanel />);
 }
