@@ -13,6 +13,8 @@ import { AdThumbnail } from './AdThumbnail';
 import { CardLoadFailure } from './queryFailures';
 
 const THUMBNAIL_SIZE = 76;
+/** A longer headline takes the full width, below the image. */
+const LONG_HEADLINE_LENGTH = 80;
 
 export function CreativeCard({ ad }: { ad: Ad }): ReactElement | null {
   const creative = useCreative(ad);
@@ -21,8 +23,11 @@ export function CreativeCard({ ad }: { ad: Ad }): ReactElement | null {
     return <CardLoadFailure loadable={creative} subject="the headline and image" />;
   }
   const hasThumbnail = creative.status === 'loading' || Boolean(creative.value?.thumbnail);
+  const headline =
+    creative.status === 'ready' ? (creative.value?.headline ?? 'Reddit has no headline for this ad.') : '';
+  const isStacked = headline.length > LONG_HEADLINE_LENGTH;
   return (
-    <Card style={styles.card}>
+    <Card style={isStacked ? styles.stackedCard : styles.card}>
       <View accessible style={styles.texts}>
         <Text variant="secondary" color="textSecondary">
           Headline
@@ -30,7 +35,7 @@ export function CreativeCard({ ad }: { ad: Ad }): ReactElement | null {
         {creative.status === 'loading' ? (
           <Skeleton width="85%" height={36} />
         ) : (
-          <Text variant="rowTitle">{creative.value?.headline ?? 'Reddit has no headline for this ad.'}</Text>
+          <Text variant="rowTitle">{headline}</Text>
         )}
       </View>
       {hasThumbnail && <AdThumbnail ad={ad} size={THUMBNAIL_SIZE} />}
@@ -40,5 +45,6 @@ export function CreativeCard({ ad }: { ad: Ad }): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACING.md },
-  texts: { flex: 1, gap: SPACING.xs },
+  stackedCard: { flexDirection: 'column-reverse', gap: SPACING.md },
+  texts: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
 });

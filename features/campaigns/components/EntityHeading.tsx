@@ -7,6 +7,7 @@ import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { StatusSwitch } from '@/features/editing';
 import { useAccountSummary } from '@/hooks/useAccountSummary';
@@ -24,6 +25,7 @@ const PROBLEM_STYLES: Record<DeliveryProblem['kind'], { tone: Tone; icon: IconNa
   parentPaused: { tone: 'neutral', icon: 'pause-circle' },
 };
 
+/** A longer name takes the full width, above the switch. */
 const LONG_NAME_LENGTH = 40;
 
 interface EntityHeadingProps {
@@ -39,14 +41,24 @@ export function EntityHeading({ detail, facts }: EntityHeadingProps): ReactEleme
   const summary = useAccountSummary();
   const redditAdsAction = useRedditAdsAction();
   const problems = listDeliveryProblems(detail, summary.status === 'ready' ? summary.value.needsYouItems : [], locale);
+  const isLongName = entity.name.length > LONG_NAME_LENGTH;
+  const title = (
+    <Text
+      role="heading"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      variant={isLongName ? 'sheetTitle' : 'screenTitle'}
+      style={isLongName && styles.longTitle}
+    >
+      {entity.name}
+    </Text>
+  );
 
   return (
     <>
+      {isLongName && title}
       <View style={styles.heading}>
         <View style={styles.titles}>
-          <Text role="heading" variant={entity.name.length > LONG_NAME_LENGTH ? 'sheetTitle' : 'screenTitle'}>
-            {entity.name}
-          </Text>
+          {!isLongName && title}
           <View style={styles.status}>
             <StatusChip {...STATUS_CHIPS[displayStatus]} />
             <Text variant="secondary" color="textSecondary">
@@ -71,6 +83,7 @@ export function EntityHeading({ detail, facts }: EntityHeadingProps): ReactEleme
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  longTitle: { marginBottom: -SPACING.sm },
   titles: { flex: 1, gap: SPACING.xs },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: SPACING.xs },
 });

@@ -53,11 +53,7 @@ export function HistoryRow({ item: { entry, heading, isLastOfDate }, subject }: 
                 {values && <Text variant="bodyStrong">{values.to}</Text>}
               </Text>
               <Text variant="caption" color="textSecondary">
-                {joinDetails([
-                  typeLabel,
-                  entry.actorName && `by ${entry.actorName}`,
-                  formatters.formatTimeOfDay(entry.changedAtMs),
-                ])}
+                {joinDetails([formatters.formatTimeOfDay(entry.changedAtMs), typeLabel, entry.actorName])}
               </Text>
             </>
           }

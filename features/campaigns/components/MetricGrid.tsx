@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/spacing';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
 import { MISSING_VALUE } from '@/core/numberFormat';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -16,10 +17,18 @@ interface MetricGridProps {
 
 export function MetricGrid({ definitions, metrics }: MetricGridProps): ReactElement {
   const formatters = useFormatters();
+  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
+
+  // A figure is never cut: a wide one takes space from the third column, and then wraps the row.
+  function getCellStyle(index: number): ViewStyle {
+    if (hasLargeText) return styles.halfCell;
+    return index % 3 === 2 ? styles.lastCell : styles.thirdCell;
+  }
+
   return (
     <View style={styles.grid}>
-      {definitions.map(({ label, formatValue }) => (
-        <View key={label} accessible style={styles.cell}>
+      {definitions.map(({ label, formatValue }, index) => (
+        <View key={label} accessible style={getCellStyle(index)}>
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>
@@ -35,8 +44,9 @@ export function MetricGrid({ definitions, metrics }: MetricGridProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginRight: -SPACING.sm },
-  // A figure is never cut: a wide one pushes the next cell to a new line.
-  cell: { minWidth: '33.3%', paddingRight: SPACING.sm, gap: 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  halfCell: { minWidth: '47%', gap: 2 },
+  thirdCell: { minWidth: '30%', gap: 2 },
+  lastCell: { minWidth: '22%', gap: 2 },
   skeleton: { marginVertical: SPACING.xs },
 });

@@ -60,14 +60,14 @@ export function ShareSheet(): ReactElement {
         <ListRow
           icon="message-square"
           title="Text summary"
-          subtitle="Totals and top campaigns, for a message"
+          subtitle="Totals and top campaigns"
           isDisabled={isDisabled}
           onPress={() => shareReport('text')}
         />
         <ListRow
           icon="file-text"
           title="CSV file"
-          subtitle="Each campaign’s figures, for a spreadsheet"
+          subtitle="One row for each campaign"
           isDisabled={isDisabled}
           onPress={() => shareReport('csv')}
         />

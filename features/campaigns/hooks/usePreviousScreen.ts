@@ -1,5 +1,5 @@
-import { useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { useRoute } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 
 import type { Entity } from '@/core/entities';
 
@@ -22,8 +22,8 @@ export interface PreviousScreen {
 
 /** Names the screen to which the back button returns. A detail also opens from Home, Needs You and links. */
 export function usePreviousScreen(parent?: Entity): PreviousScreen {
-  const navigation = useNavigation();
-  const [route] = useState(() => navigation.getState()?.routes.at(-2));
+  const { key } = useRoute();
+  const route = useNavigationState(({ routes }) => routes[routes.findIndex((entry) => entry.key === key) - 1]);
   const params: { id?: string } = route?.params ?? {};
   if (parent && params.id === parent.id) return { backLabel: parent.name, isParent: true };
 
