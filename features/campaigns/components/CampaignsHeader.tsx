@@ -60,5 +60,5 @@ export function CampaignsHeader({ searchText, onChangeSearchText, canShare }: Ca
 
 const styles = StyleSheet.create({
   searchField: { flex: 1, marginRight: -SPACING.xs },
-  cancel: { paddingRight: SPACING.sm },
+  cancel: { marginRight: 0 },
 });
