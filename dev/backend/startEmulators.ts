@@ -29,7 +29,7 @@ export function startEmulators(project: EmulatorProject, onOutput?: (text: strin
     function recordOutput(text: string): void {
       logs += text;
       onOutput?.(text);
-      if (text.includes(READY_MESSAGE)) resolve();
+      if (logs.includes(READY_MESSAGE)) resolve();
     }
     child.stdout.setEncoding('utf8').on('data', recordOutput);
     child.stderr.setEncoding('utf8').on('data', recordOutput);

@@ -28,6 +28,7 @@ ${host === LOOPBACK_HOST ? '  For a phone on this network, run: npm run dev -- -
 
 /** Resolves when Metro has exited, by itself or because `signal` aborted. */
 async function runMetro(host: string, signal: AbortSignal): Promise<void> {
+  signal.throwIfAborted();
   copyCanvasKit();
   const metro = spawnExpo(
     ['start', '--dev-client', '--port', String(METRO_PORT), ...(host === LOOPBACK_HOST ? ['--localhost'] : [])],
