@@ -9,6 +9,8 @@ import { readTokens, writeTokens } from './tokenStorage';
 
 const EXPIRY_MARGIN_MS = MINUTE_MS;
 
+type RefreshResult = RedditTokens & { customToken?: string };
+
 export interface TokenProvider extends AccessTokenProvider {
   /** Refreshes the tokens, and signs in to Firebase with the custom token of the response. */
   restoreBackendUser(): Promise<void>;
@@ -22,7 +24,8 @@ export function createTokenProvider(
 ): TokenProvider {
   const { backend, keychain } = runtime.services;
   let cachedTokens: RedditTokens | null = null;
-  let pendingRefresh: Promise<RedditTokens> | null = null;
+  let pendingRefresh: Promise<RefreshResult> | null = null;
+  let pendingRestore: Promise<void> | null = null;
 
   async function loadStoredTokens(): Promise<RedditTokens> {
     const tokens = await readTokens(keychain).catch((cause: unknown) => {
@@ -34,7 +37,7 @@ export function createTokenProvider(
     throw new RequestError('unauthorized', 'keychain holds no refresh token');
   }
 
-  async function requestTokens(includeCustomToken: boolean): Promise<RedditTokens & { customToken?: string }> {
+  async function requestTokens(includeCustomToken: boolean): Promise<RefreshResult> {
     const { refreshToken } = await loadStoredTokens();
     try {
       return await backend.refreshAccessToken(refreshToken, { includeCustomToken });
@@ -49,23 +52,31 @@ export function createTokenProvider(
     }
   }
 
-  async function runRefresh(includeCustomToken: boolean): Promise<RedditTokens> {
-    const { customToken, ...tokens } = await requestTokens(includeCustomToken);
+  async function runRefresh(includeCustomToken: boolean): Promise<RefreshResult> {
+    const tokens = await requestTokens(includeCustomToken);
     await runtime.runSessionChange(async () => {
       assertNotAborted(sessionSignal);
       await writeTokens(keychain, tokens);
     });
     assertNotAborted(sessionSignal);
     cachedTokens = tokens;
-    if (customToken) await backend.signInWithCustomToken(customToken);
     return tokens;
   }
 
-  function refreshTokens(includeCustomToken: boolean): Promise<RedditTokens> {
+  function refreshTokens(includeCustomToken: boolean): Promise<RefreshResult> {
     pendingRefresh ??= runRefresh(includeCustomToken).finally(() => {
       pendingRefresh = null;
     });
     return pendingRefresh;
+  }
+
+  /** The sign-in is outside the shared refresh, so that a request to Reddit never waits for Firebase Auth. */
+  async function runRestore(): Promise<void> {
+    // A refresh that is already in flight did not ask for a custom token.
+    await pendingRefresh;
+    const { customToken } = await refreshTokens(true);
+    assertNotAborted(sessionSignal);
+    if (customToken) await backend.signInWithCustomToken(customToken);
   }
 
   async function getTokens(): Promise<RedditTokens> {
@@ -87,10 +98,11 @@ export function createTokenProvider(
       const tokens = await getTokens();
       return (tokens.accessToken === rejectedToken ? await refreshTokens(false) : tokens).accessToken;
     },
-    async restoreBackendUser() {
-      // A refresh that is already in flight did not ask for a custom token.
-      await pendingRefresh;
-      await refreshTokens(true);
+    restoreBackendUser() {
+      pendingRestore ??= runRestore().finally(() => {
+        pendingRestore = null;
+      });
+      return pendingRestore;
     },
   };
 }

@@ -65,7 +65,7 @@ async function readStoredSession(runtime: Runtime): Promise<void> {
   if (preferences?.sampleMode) await openSampleSession(runtime);
 }
 
-/** A restored backup has the database without the keychain. A locked keychain proves nothing, and keeps the login. */
+/** Android drops keychain values that it cannot decrypt. A locked keychain proves nothing, and keeps the login. */
 async function expireLoginWithoutTokens(runtime: Runtime): Promise<void> {
   const [result] = await Promise.allSettled([readTokens(runtime.services.keychain)]);
   if (result.status === 'fulfilled' && result.value === null) await expireLogin(runtime);

@@ -28,7 +28,8 @@ async function exchangeCode(
 export async function completeSignIn(runtime: Runtime, returnUrl: string): Promise<SignInOutcome> {
   const { backend, keychain, settings } = runtime.services;
   const { state, code, isDeclined } = parseReturnLink(returnUrl);
-  const verifier = await takeVerifier(keychain, state);
+  // When Android recreates the activity, the old and the new Welcome both receive the link. One gets the verifier.
+  const verifier = await runtime.runSessionChange(() => takeVerifier(keychain, state));
   if (verifier === null) return 'unmatched';
   if (isDeclined) return 'declined';
   if (code === null) throw new RequestError('refused', 'returnUrl has no code parameter');
