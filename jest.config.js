@@ -41,7 +41,7 @@ const nodeOptions = {
 
 module.exports = {
   // With a cold cache, the first test that renders the app also compiles it.
-  testTimeout: 180_000,
+  testTimeout: 300_000,
   projects: [
     {
       ...nodeOptions,

@@ -1,4 +1,4 @@
-import getPort from 'get-port';
+import getPort, { portNumbers } from 'get-port';
 
 import { OAUTH_RETURN_URL } from '@/lib/config/appIdentity';
 
@@ -30,8 +30,14 @@ export interface BackendStack {
   close(): Promise<void>;
 }
 
+/**
+ * The emulators bind their ports seconds after this returns. So the search stays below the ephemeral range, from which
+ * any new socket could take one, and starts at an offset that separates concurrent processes.
+ */
 async function findFreePorts<Name extends string>(host: string, names: Name[]): Promise<Record<Name, number>> {
-  const entries = await Promise.all(names.map(async (name) => [name, await getPort({ host })]));
+  const firstPort = 11_000 + (process.pid % 1000) * 20;
+  const entries = [];
+  for (const name of names) entries.push([name, await getPort({ host, port: portNumbers(firstPort, 32_000) })]);
   return Object.fromEntries(entries);
 }
 
