@@ -15,6 +15,9 @@ export function createFakeShareSheet(): FakeShareSheet {
     async shareCsv(fileName, content) {
       shareSheet.sharedFiles.push({ fileName, content });
     },
+    async deleteSharedFiles() {
+      shareSheet.sharedFiles.length = 0;
+    },
   };
   return shareSheet;
 }
