@@ -55,13 +55,8 @@ export function SelectedAccountProvider({ children }: { children: ReactNode }): 
   );
 }
 
-/** Returns null before the first account is selected. */
-export function useOptionalSelectedAccount(): AdAccount | null {
-  return use(AccountContext);
-}
-
 export function useSelectedAccount(): AdAccount {
-  const account = useOptionalSelectedAccount();
+  const account = use(AccountContext);
   if (!account) throw new Error('useSelectedAccount must be called in a route that requires an account');
   return account;
 }

@@ -22,7 +22,7 @@ export function getHourlyCutoffMs(accountRows: readonly ReportRow[], nowMs: numb
 }
 
 /** Returns spans of equal length from today's and yesterday's midnight. Both are empty when the cutoff is before today. */
-export function getComparableSpans(
+function getComparableSpans(
   cutoffMs: number,
   today: string,
   timeZone: string,

@@ -44,4 +44,6 @@ export interface BrowserSession {
 export interface ShareSheet {
   shareText(text: string): Promise<void>;
   shareCsv(fileName: string, content: string): Promise<void>;
+  /** Deletes the file that `shareCsv` left on the phone. */
+  deleteSharedFiles(): Promise<void>;
 }

@@ -5,7 +5,7 @@ import { readFileSync } from 'node:fs';
 const documentPath = process.env.REDDIT_OPENAPI_PATH;
 if (!documentPath) throw new Error('REDDIT_OPENAPI_PATH must be set. Run: npm run test:contract -- PATH');
 
-export const openApiDocument = JSON.parse(readFileSync(documentPath, 'utf8'));
+const openApiDocument = JSON.parse(readFileSync(documentPath, 'utf8'));
 
 // Strict mode rejects OpenAPI's annotation keywords, such as `example`.
 const ajv = addFormats(new Ajv2020({ strict: false, allErrors: true })).addSchema(openApiDocument, 'openapi');
