@@ -6,6 +6,7 @@ import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
 import { APP_GROUP, APP_VERSION, APPLICATION_ID, URL_SCHEME } from './lib/config/appIdentity';
 import { readBuildConfig } from './lib/config/buildConfig';
+import { withLaunchSetup } from './plugins/withLaunchSetup';
 
 const STORE_BUILD_PROFILES = ['preview', 'production'];
 const WIDGET_UPDATE_PERIOD_MS = 30 * 60_000;
@@ -108,10 +109,12 @@ const config: ExpoConfig = {
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
-    'expo-router',
+    // The generated /_sitemap route would list every screen to whoever opens that link.
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     '@bacons/apple-targets',
     ['expo-secure-store', { faceIDPermission: false }],
@@ -133,4 +136,4 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 
-export default config;
+export default withLaunchSetup(config);

@@ -4,7 +4,16 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
-const COPIED_PATHS = ['app.config.ts', 'package.json', 'tsconfig.json', 'assets', 'lib/config', 'modules', 'targets'];
+const COPIED_PATHS = [
+  'app.config.ts',
+  'package.json',
+  'tsconfig.json',
+  'assets',
+  'lib/config',
+  'modules',
+  'plugins',
+  'targets',
+];
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'pacelight-prebuild-'));
 
 const readGeneratedFile = (filePath) => readFileSync(path.join(projectDirectory, filePath), 'utf8');
@@ -51,6 +60,12 @@ describe('iOS', () => {
 
   test('has no push entitlement', () => {
     expect(readGeneratedFile('ios/Pacelight/Pacelight.entitlements')).not.toContain('aps-environment');
+  });
+
+  test('runs the launch setup once the React Native factory exists', () => {
+    const appDelegate = readGeneratedFile('ios/Pacelight/AppDelegate.swift');
+    expect(appDelegate).toContain('reactNativeFactory = factory\n    setUpLaunch(of: application)\n');
+    expect(appDelegate).toContain('func setUpLaunch(of application: UIApplication)');
   });
 
   test('permits the background task', () => {

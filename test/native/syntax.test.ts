@@ -15,7 +15,7 @@ function findErrorLines(filePath) {
   );
 }
 
-const sourcePaths = ['targets', 'modules']
+const sourcePaths = ['targets', 'modules', 'plugins']
   .flatMap((directory) =>
     readdirSync(path.join(PROJECT_ROOT, directory), { recursive: true }).map((name) => path.join(directory, name)),
   )
