@@ -4,17 +4,25 @@ import { Share } from 'react-native';
 
 import type { ShareSheet } from '@/core/services/platform';
 
+const EXPORT_DIRECTORY_NAME = 'exports';
+
+async function deleteSharedFiles(): Promise<void> {
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+}
+
 export const systemShareSheet: ShareSheet = {
   async shareText(text) {
     await Share.share({ message: text });
   },
   async shareCsv(fileName, content) {
-    // An Android app can read the file after the sheet has closed, so the next export deletes it, not this one.
-    const directory = new Directory(Paths.cache, 'exports');
-    if (directory.exists) directory.delete();
+    // An Android app can read the file after the sheet has closed, so it stays until the next export or Disconnect.
+    await deleteSharedFiles();
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
     directory.create();
     const file = new File(directory, fileName);
     await file.write(content);
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
+  deleteSharedFiles,
 };

@@ -19,13 +19,14 @@ async function runCleanupSteps(runtime: Runtime, steps: Promise<void>[]): Promis
 }
 
 function deleteLoginState(runtime: Runtime): Promise<void> {
-  const { alerts, backend, billing, database, keychain, widgetStore } = runtime.services;
+  const { alerts, backend, billing, database, keychain, shareSheet, widgetStore } = runtime.services;
   // Firebase signs out only after its start-up request, which can hang on a bad connection.
   void reportFailure(runtime, backend.signOut());
   return runCleanupSteps(runtime, [
     billing.clearEntitlement(),
     deleteLoginData(database),
     deleteTokens(keychain),
+    shareSheet.deleteSharedFiles(),
     alerts.setBackgroundCheckEnabled(false),
     alerts.dismissNotifications(),
     widgetStore.clearSnapshot(),
