@@ -7,7 +7,7 @@ import { hasErrorCode } from '@/core/requestError';
 
 import { ENDPOINTS } from './endpoints';
 import { idSchema, optionalTextSchema } from './fieldSchemas';
-import { createListPageSchema, fetchAllPages, toEntityList } from './paging';
+import { createListFormat, fetchAllPages, toEntityList } from './paging';
 import type { RedditRequest, SendRequest } from './sendRequest';
 
 function isTimeZoneSupported(timeZone: string): boolean {
@@ -42,7 +42,7 @@ const businessSchema = z
 
 const memberSchema = z.object({ data: z.object({ reddit_username: optionalTextSchema }) });
 const accountApprovalSchema = z.object({ data: z.object({ admin_approval: restrictionSchema }) });
-const fundingPageSchema = createListPageSchema(z.object({ is_servable: z.boolean() }));
+const fundingFormat = createListFormat(z.object({ is_servable: z.boolean() }));
 
 function compareByName(first: Business | AdAccount, second: Business | AdAccount): number {
   return first.name.localeCompare(second.name) || first.id.localeCompare(second.id);
@@ -66,7 +66,7 @@ async function fetchAccountRecords(
       return await fetchAllPages(
         sendRequest,
         { ...options, ...request, id: businessId },
-        createListPageSchema(accountRecordSchema),
+        createListFormat(accountRecordSchema),
       );
     } catch (error) {
       if (hasErrorCode(error, 'forbidden')) return null;
@@ -86,7 +86,7 @@ export async function fetchAccountDirectory(
 ): Promise<AccountDirectory> {
   const businessRequest = { ...options, endpoint: ENDPOINTS.businesses };
   const businessList = toEntityList(
-    await fetchAllPages(sendRequest, businessRequest, createListPageSchema(businessSchema)),
+    await fetchAllPages(sendRequest, businessRequest, createListFormat(businessSchema)),
   );
   const businesses = businessList.items.sort(compareByName);
   const recordLists = await Promise.all(
@@ -143,7 +143,7 @@ export async function fetchFundingStatus(
     isDeferrable: true,
   };
   try {
-    const instruments = await fetchAllPages(sendRequest, request, fundingPageSchema);
+    const instruments = await fetchAllPages(sendRequest, request, fundingFormat);
     return instruments.length > 0 && instruments.every((instrument) => instrument?.is_servable === false)
       ? 'missing'
       : 'servable';

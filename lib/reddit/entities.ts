@@ -7,7 +7,7 @@ import { hasErrorCode } from '@/core/requestError';
 import { ENTITY_ENDPOINTS } from './endpoints';
 import { toRedditFields } from './entityChanges';
 import { ENTITY_SCHEMAS, type EntityOfType, type EntityRecord } from './entitySchemas';
-import { createListPageSchema, fetchAllPages, fetchFirstPage, toEntityList } from './paging';
+import { createListFormat, fetchAllPages, fetchFirstPage, toEntityList } from './paging';
 import { createEndpointError } from './responseErrors';
 import type { RedditRequest, SendRequest } from './sendRequest';
 
@@ -38,7 +38,7 @@ export async function fetchEntityList<Type extends EntityType>(
 ): Promise<EntityList<EntityOfType<Type>>> {
   const request = { ...options, endpoint: ENTITY_ENDPOINTS[type].list, id: accountId };
   return listVisibleEntities(
-    await fetchAllPages(sendRequest, request, createListPageSchema(ENTITY_SCHEMAS[type])),
+    await fetchAllPages(sendRequest, request, createListFormat(ENTITY_SCHEMAS[type])),
     accountId,
   );
 }
@@ -63,10 +63,10 @@ export async function fetchFlaggedAds(
   options?: ReadOptions,
 ): Promise<EntityList<Ad>> {
   const request = { ...options, endpoint: ENTITY_ENDPOINTS.ad.list, id: accountId };
-  const pageSchema = createListPageSchema(ENTITY_SCHEMAS.ad);
+  const format = createListFormat(ENTITY_SCHEMAS.ad);
   const [flaggedRecords, unpausedPage] = await Promise.all([
-    fetchAllPages(sendRequest, { ...request, query: { effective_status: FLAGGED_STATUS_FILTER } }, pageSchema),
-    fetchFirstPage(sendRequest, { ...request, query: { effective_status: UNPAUSED_STATUS_FILTER } }, pageSchema),
+    fetchAllPages(sendRequest, { ...request, query: { effective_status: FLAGGED_STATUS_FILTER } }, format),
+    fetchFirstPage(sendRequest, { ...request, query: { effective_status: UNPAUSED_STATUS_FILTER } }, format),
   ]);
   const ads = listVisibleEntities([...flaggedRecords, ...unpausedPage.items], accountId);
   const isFlagged = ({ effectiveStatus }: Ad): boolean =>

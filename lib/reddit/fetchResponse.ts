@@ -32,6 +32,8 @@ export async function fetchResponse(attempt: Attempt): Promise<CompleteResponse>
       headers: {
         Accept: 'application/json',
         Authorization: `Bearer ${accessToken}`,
+        // Android's HTTP cache would keep ads data on disk after Disconnect.
+        'Cache-Control': 'no-store',
         'User-Agent': userAgent,
         ...(body === undefined ? {} : { 'Content-Type': 'application/json' }),
       },

@@ -5,7 +5,7 @@ import type { EntityRef, EntityType } from '@/core/entities';
 
 import { ENDPOINTS } from './endpoints';
 import { optionalInstantSchema, optionalTextSchema } from './fieldSchemas';
-import { createListPageSchema, fetchAllPages, toEntityList } from './paging';
+import { createListFormat, fetchAllPages, toEntityList } from './paging';
 import type { SendRequest } from './sendRequest';
 
 const REDDIT_ENTITY_TYPES: Record<EntityType, string> = { campaign: 'CAMPAIGN', adGroup: 'AD_GROUP', ad: 'AD' };
@@ -17,7 +17,7 @@ function getEntityRef(redditType: string | null, id: string | null): EntityRef |
   return type && id ? { type, id } : null;
 }
 
-const historyPageSchema = createListPageSchema(
+const historyFormat = createListFormat(
   z
     .object({
       cause: z.object({
@@ -59,6 +59,6 @@ export async function fetchHistory(
     ],
   };
   const request = { ...options, endpoint: ENDPOINTS.history, id: accountId, body: { data } };
-  const { items, unreadableCount } = toEntityList(await fetchAllPages(sendRequest, request, historyPageSchema));
+  const { items, unreadableCount } = toEntityList(await fetchAllPages(sendRequest, request, historyFormat));
   return { items: items.sort((first, second) => second.changedAtMs - first.changedAtMs), unreadableCount };
 }

@@ -7,7 +7,7 @@ import type { Clock } from '@/core/services/platform';
 
 import { ENDPOINTS } from './endpoints';
 import { parseInstantMs } from './fieldSchemas';
-import { createPageSchema, fetchAllPages } from './paging';
+import { createPageFormat, fetchAllPages } from './paging';
 import { REPORT_ROW_KEYS, selectBreakdowns } from './reportBreakdowns';
 import { createReportPlan, type ReportPlan } from './reportPlan';
 import { createEndpointError } from './responseErrors';
@@ -55,8 +55,9 @@ const rowSchema = z
     community: row.community || undefined,
   }));
 
-const reportPageSchema = createPageSchema(
-  z.object({ metrics: z.array(rowSchema) }).transform(({ metrics }) => metrics),
+const reportFormat = createPageFormat(
+  z.object({ metrics: z.array(z.unknown()) }).transform(({ metrics }) => metrics),
+  rowSchema,
 );
 
 function hasActivity({ spendMicro, impressions, clicks, conversions }: ReportRow): boolean {
@@ -89,7 +90,7 @@ export function createReportFetcher(sendRequest: SendRequest, clock: Clock): Ads
         filter,
       };
       const request = { ...options, endpoint: ENDPOINTS.report, id: account.id, body: { data } };
-      return selectRows(await fetchAllPages(sendRequest, request, reportPageSchema), query, plan);
+      return selectRows(await fetchAllPages(sendRequest, request, reportFormat), query, plan);
     }
 
     if (!query.entity || isFilterRefused) return fetchRows();

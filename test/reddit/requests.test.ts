@@ -13,6 +13,12 @@ test('every request carries the User-Agent, later pages included', async () => {
   expect(harness.reddit.requests.map(({ headers }) => headers['user-agent'])).toEqual([USER_AGENT, USER_AGENT]);
 });
 
+test('a request forbids the HTTP cache', async () => {
+  await harness.connectAccount().api.fetchCampaigns(ACCOUNT_ID);
+
+  expect(harness.reddit.requests.map(({ headers }) => headers['cache-control'])).toEqual(['no-store']);
+});
+
 describe('a 401', () => {
   test('is repeated once with the replacement token', async () => {
     const { api, tokenProvider } = harness.connectAccount();
