@@ -1,22 +1,22 @@
-import type { FundingStatus, ReportBreakdown, ReportRow } from '@/core/adsApi';
+import type { ReportBreakdown, ReportRow } from '@/core/adsApi';
 import { getDayStartMs, getTrailingWindow } from '@/core/dates';
 import type { AdAccount } from '@/core/entities';
-import type { Dated } from '@/core/loadable';
 import type { AccountMetrics } from '@/core/metrics';
 import { sumAccountMetrics } from '@/core/metrics';
 import type { AccountState } from '@/core/needsYou';
-import { shouldCheckFunding } from '@/core/needsYou';
 import { assertNotAborted } from '@/core/requestError';
 import type { Runtime } from '@/lib/runtime/runtime';
 import { requireSession } from '@/lib/runtime/runtime';
 
+import { fetchFundingStatusIfNeeded, storeTodayMetrics } from './backgroundReads';
 import type { DatedQuery, QuerySettings } from './createQuery';
 import { createQuery } from './createQuery';
-import { createFundingQuery, createStructureQuery } from './entityQueries';
-import { createRangeMetricsQuery } from './reportQueries';
+import { createStructureQuery } from './entityQueries';
+import { TRANSIENT_KEY } from './queryKeys';
 
 /** 20 ad groups over two days of up to 25 hours fit in one page of 1,000 rows. */
 const MAX_SINGLE_REPORT_AD_GROUP_COUNT = 20;
+const QUERY_SETTINGS: QuerySettings = { maxAgeMs: 0, priority: 'background' };
 
 interface AccountActivity {
   todayMetrics: AccountMetrics;
@@ -28,16 +28,11 @@ export interface AccountSnapshot extends AccountState, AccountActivity {
   accountDate: string;
 }
 
-function createActivityQuery(
-  runtime: Runtime,
-  account: AdAccount,
-  adGroupCount: number,
-  settings: QuerySettings,
-): DatedQuery<AccountActivity> {
+function createActivityQuery(runtime: Runtime, account: AdAccount, adGroupCount: number): DatedQuery<AccountActivity> {
   return createQuery(runtime, {
-    ...settings,
+    ...QUERY_SETTINGS,
     account,
-    key: ['activity'],
+    key: [TRANSIENT_KEY, 'activity'],
     async fetchValue({ api, today, readOptions }) {
       const fetchRows = (dayCount: number, breakdowns: ReportBreakdown[]): Promise<ReportRow[]> =>
         api.fetchReport(account, { window: getTrailingWindow(today, dayCount), breakdowns }, readOptions);
@@ -57,47 +52,26 @@ function createActivityQuery(
   });
 }
 
-/** Lets the screens and the widgets use the snapshot's figures without a report of their own. */
-function storeTodayMetrics(runtime: Runtime, account: AdAccount, activity: Dated<AccountActivity>): void {
-  runtime.queryClient.setQueryData(createRangeMetricsQuery(runtime, account, 'TODAY').queryKey, (cached) =>
-    cached && cached.fetchedAtMs > activity.fetchedAtMs
-      ? undefined
-      : { ...activity, value: activity.value.todayMetrics },
-  );
-}
-
-async function fetchFundingStatus(runtime: Runtime, account: AdAccount): Promise<FundingStatus | null> {
-  const [result] = await Promise.allSettled([
-    runtime.queryClient.fetchQuery(createFundingQuery(runtime, account, 'background')),
-  ]);
-  return result.status === 'fulfilled' ? result.value.value : 'deferred';
-}
-
 /**
- * Fetches everything that Needs You and the alerts need for one account, at background priority: one report for up to
- * 20 ad groups, and two above that. Data younger than `maxAgeMs` is reused. It rejects when the session ends.
+ * Fetches everything that the alerts need for one account, at background priority: one report for up to 20 ad groups,
+ * and two above that. It rejects when the session ends.
  */
-export async function fetchAccountSnapshot(
-  runtime: Runtime,
-  account: AdAccount,
-  { maxAgeMs }: { maxAgeMs: number },
-): Promise<AccountSnapshot> {
-  const { queryClient } = runtime;
+export async function fetchAccountSnapshot(runtime: Runtime, account: AdAccount): Promise<AccountSnapshot> {
   const { signal } = requireSession(runtime).abortController;
-  const settings: QuerySettings = { maxAgeMs, priority: 'background' };
 
-  const { value: structure } = await queryClient.fetchQuery(createStructureQuery(runtime, account, settings));
-  assertNotAborted(signal);
-  const activity = await queryClient.fetchQuery(
-    createActivityQuery(runtime, account, structure.adGroups.length, settings),
+  const { value: structure } = await runtime.queryClient.fetchQuery(
+    createStructureQuery(runtime, account, QUERY_SETTINGS),
   );
   assertNotAborted(signal);
-  storeTodayMetrics(runtime, account, activity);
-
-  const { accountDate, fetchedAtMs, value } = activity;
-  const fundingStatus = shouldCheckFunding(structure, value.todayMetrics, fetchedAtMs)
-    ? await fetchFundingStatus(runtime, account)
-    : null;
+  const activityQuery = createActivityQuery(runtime, account, structure.adGroups.length);
+  // The cache would otherwise retain about 1,000 hourly rows per account, which only this check reads.
+  const activity = await runtime.queryClient.fetchQuery({ ...activityQuery, gcTime: 0 });
   assertNotAborted(signal);
+  const todayMetrics = { ...activity, value: activity.value.todayMetrics };
+  storeTodayMetrics(runtime, account, todayMetrics);
+
+  const fundingStatus = await fetchFundingStatusIfNeeded(runtime, account, structure, todayMetrics);
+  assertNotAborted(signal);
+  const { accountDate, fetchedAtMs, value } = activity;
   return { ...value, account, structure, fundingStatus, accountDate, fetchedAtMs };
 }

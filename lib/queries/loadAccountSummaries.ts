@@ -7,8 +7,9 @@ import { selectIsOffline } from '@/lib/runtime/appState';
 import type { Runtime } from '@/lib/runtime/runtime';
 
 import { restoreQueries } from './cachePersistence';
-import { fetchAccountSnapshot } from './fetchAccountSnapshot';
+import { fetchSummarySources } from './fetchSummarySources';
 import { readAccountSummary, subscribeToAccountChanges } from './readAccountSummary';
+import { waitForRunningCheck } from './runningChecks';
 
 const CONCURRENT_ACCOUNT_COUNT = 8;
 
@@ -52,9 +53,11 @@ export async function loadAccountSummaries(
   }
 
   async function fetchAccount(account: AdAccount): Promise<void> {
+    // A check caches the same figures, and both together would exhaust the report quota.
+    if (session) await waitForRunningCheck(session);
     const state = runtime.store.getState();
     if (signal.aborted || state.session !== session || selectIsOffline(state)) return;
-    await fetchAccountSnapshot(runtime, account, { maxAgeMs }).catch((error: Error) => {
+    await fetchSummarySources(runtime, account, maxAgeMs).catch((error: Error) => {
       errorsByAccountId.set(account.id, error);
     });
     reportSummary(account.id);

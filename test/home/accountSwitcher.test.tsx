@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createTestServices } from '@/test/helpers/createTestServices';
-import { renderTestServices } from '@/test/helpers/renderApp';
+import { renderApp, renderTestServices } from '@/test/helpers/renderApp';
 
 import { createAccount, createLogin, createRecord, CURRENT_TIME } from './fixtures';
 
@@ -41,10 +41,11 @@ test('totals 92.00 and 10.50 USD apart from 40.00 EUR', async () => {
 });
 
 test('the total is partial until the last account loads', async () => {
-  const { fault } = await openSwitcher({ path: '/books/reports', type: 'hold' });
+  const { fault } = await openSwitcher({ path: '/books/reports', type: 'hold', count: Infinity });
 
   expect(await screen.findByText('Partial total: 2 of 3 accounts checked so far')).toBeOnTheScreen();
   await fault.matched;
+  fault.remove();
   fault.release();
   expect(await screen.findByText('$102.50')).toBeOnTheScreen();
 });
@@ -95,6 +96,16 @@ test('after a switch, Home shows no figure of the previous account', async () =>
   fault.remove();
   fault.release();
   expect(await screen.findByText('€40.00')).toBeOnTheScreen();
+});
+
+test('a switch from Campaigns returns to Campaigns, under the new account’s name', async () => {
+  const app = await renderApp({ login: LOGIN, currentTime: CURRENT_TIME, isPro: true, initialUrl: '/campaigns' });
+  await userEvent.press(await screen.findByRole('button', { name: 'Shop, switch account' }));
+  await userEvent.press(await screen.findByRole('radio', { name: /^Books/ }));
+
+  expect(await screen.findByRole('button', { name: 'Books, switch account' })).toBeOnTheScreen();
+  expect(await screen.findByRole('switch', { name: 'Books sale' })).toBeOnTheScreen();
+  expect(app.getPathname()).toBe('/campaigns');
 });
 
 test('the item count opens Needs You for all accounts', async () => {

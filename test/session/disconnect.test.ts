@@ -72,7 +72,7 @@ test('a report that arrives after Disconnect writes nothing', async () => {
   const app = await createTestServices({ login: SHOP_LOGIN });
   const fault = app.reddit.addFault({ type: 'hold', path: '/reports' });
   const snapshot = Promise.allSettled([
-    fetchAccountSnapshot(app.runtime, app.runtime.store.getState().selectedAccount, { maxAgeMs: 0 }),
+    fetchAccountSnapshot(app.runtime, app.runtime.store.getState().selectedAccount),
   ]);
   await fault.matched;
   await disconnectLogin(app.runtime);

@@ -7,7 +7,7 @@ import type { Runtime } from '@/lib/runtime/runtime';
 /** Posts the alert for the sample account's fullest daily budget. Returns false when no such budget is on. */
 export async function postSampleAlert(runtime: Runtime, account: AdAccount): Promise<boolean> {
   const { alerts, settings } = runtime.services;
-  const checked = await fetchAccountSnapshot(runtime, account, { maxAgeMs: 0 });
+  const checked = await fetchAccountSnapshot(runtime, account);
   const [alert] = findBudgetAlerts(checked, 0);
   if (!alert) return false;
   const { key, title, body, target } = createAlertNotification(checked, alert, settings.locale);

@@ -2,6 +2,7 @@ import type { Services } from '@/core/services';
 import { pruneAlertLog } from '@/lib/alerts/alertLog';
 import { getAlertSettingsStore } from '@/lib/alerts/alertSettingsStore';
 import { deleteCheckState } from '@/lib/alerts/checkState';
+import { startOrJoinCheck } from '@/lib/queries/runningChecks';
 import { selectIsPro, type Session } from '@/lib/runtime/appState';
 import { getCurrentTimeMs, getRuntime, reportFailure, type Runtime } from '@/lib/runtime/runtime';
 import { loadSession } from '@/lib/session/startSession';
@@ -9,8 +10,6 @@ import { syncEntitlement } from '@/lib/session/syncEntitlement';
 import { waitForWidgetUpdates } from '@/lib/widgets/widgetQueue';
 
 import { checkAllAccounts } from './checkAllAccounts';
-
-const runningChecks = new WeakMap<Session, Promise<void>>();
 
 /** Runs after the expired login's cleanup, which dismisses every notification. */
 function postReconnectNotice({ services, store, runSessionChange }: Runtime): Promise<void> {
@@ -49,18 +48,16 @@ async function runCheck(runtime: Runtime, session: Session): Promise<void> {
   if (wasPro && session.abortController.signal.aborted) await postReconnectNotice(runtime);
 }
 
-async function startOrJoinCheck(runtime: Runtime): Promise<void> {
+async function checkStoredSession(runtime: Runtime): Promise<void> {
   await loadSession(runtime);
   const { session } = runtime.store.getState();
   if (session?.mode !== 'connected') return;
-  const check = runningChecks.get(session) ?? runCheck(runtime, session).finally(() => runningChecks.delete(session));
-  runningChecks.set(session, check);
-  await check;
+  await startOrJoinCheck(session, () => runCheck(runtime, session));
 }
 
 /** Checks every account and posts its new alerts. A call during a running check joins it. It never rejects. */
 export async function runBackgroundCheck(services: Services): Promise<void> {
   const runtime = getRuntime(services);
-  await reportFailure(runtime, startOrJoinCheck(runtime));
+  await reportFailure(runtime, checkStoredSession(runtime));
   await waitForWidgetUpdates(runtime);
 }
