@@ -4,6 +4,8 @@ import type { AccountMetrics, Metrics } from '@/core/metrics';
 import { getCostPerConversionMicro, getCtrPct, sumMetrics, ZERO_METRICS } from '@/core/metrics';
 import type { Preferences } from '@/core/preferences';
 
+import { getNameComparator } from './nameComparator';
+
 export type CampaignFilter = Preferences['lastFilter'];
 export type SortOrder = Preferences['lastSort'];
 
@@ -47,13 +49,12 @@ export function sortEntities<Item extends { id: string; name: string }>(
   locale: string,
 ): Item[] {
   const { getValue, isAscending } = SORT_DEFINITIONS[order];
-  const collator = new Intl.Collator(locale, { numeric: true });
+  const compareNames = getNameComparator(locale);
   return entities
     .map((entity) => ({ entity, value: getValue(metricsById[entity.id] ?? ZERO_METRICS) }))
     .sort(
       (first, second) =>
-        compareValues(first.value, second.value, isAscending) ||
-        collator.compare(first.entity.name, second.entity.name),
+        compareValues(first.value, second.value, isAscending) || compareNames(first.entity, second.entity),
     )
     .map(({ entity }) => entity);
 }
