@@ -1,5 +1,5 @@
 import { usePreventRemove } from 'expo-router';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
@@ -12,6 +12,7 @@ import { goBack } from '@/components/screen/goBack';
 import { Text } from '@/components/Text';
 import { DURATION_MS } from '@/constants/motion';
 import { CARD_GAP, RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/spacing';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
 import { useToast } from '@/contexts/ToastContext';
 import { useColors } from '@/hooks/useColors';
 
@@ -50,6 +51,9 @@ export function BottomSheet({
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const isScrollable = contentHeight > visibleHeight + 1;
 
   // An earlier toast would cover the sheet's buttons.
   const { hideToast } = useToast();
@@ -108,7 +112,12 @@ export function BottomSheet({
                     {title}
                   </Text>
                   {subtitle ? (
-                    <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+                    <Text
+                      variant="secondary"
+                      color="textSecondary"
+                      numberOfLines={2}
+                      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                    >
                       {subtitle}
                     </Text>
                   ) : null}
@@ -118,10 +127,22 @@ export function BottomSheet({
             )}
           </View>
         </GestureDetector>
-        <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          tabIndex={0}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          persistentScrollbar
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
-        {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.content, styles.footer, { borderColor: isScrollable ? colors.border : colors.sheet }]}>
+            {footer}
+          </View>
+        ) : null}
       </Animated.View>
     </View>
   );
@@ -136,5 +157,6 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   closeButton: { marginRight: -SPACING.md },
   content: { paddingHorizontal: SCREEN_MARGIN, gap: CARD_GAP },
-  footer: { paddingTop: CARD_GAP },
+  // The border shows that content continues beneath the buttons.
+  footer: { paddingTop: CARD_GAP, borderTopWidth: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/Text';
-import { COMPACT_FONT_SCALE_LIMIT, type TextVariant } from '@/constants/typography';
+import { type TextVariant } from '@/constants/typography';
 
 // One or two digits after the last separator are decimals; three are a thousands group.
 const DECIMALS_PATTERN = /[.,٫][\d٠-٩۰-۹]{1,2}(?![\d٠-٩۰-۹.,])/;
@@ -23,16 +23,13 @@ interface LargeAmountProps {
 
 export function LargeAmount({ text, variant = 'detailAmount', isOnInverse = false }: LargeAmountProps): ReactElement {
   const decimalsIndex = text.search(DECIMALS_PATTERN);
-  const textProps = {
-    variant: getFittedVariant(variant, text.length),
-    maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT,
-  };
+  const fittedVariant = getFittedVariant(variant, text.length);
 
   return (
-    <Text {...textProps} color={isOnInverse ? 'textOnInverse' : 'text'} numberOfLines={1} adjustsFontSizeToFit>
+    <Text variant={fittedVariant} color={isOnInverse ? 'textOnInverse' : 'text'} numberOfLines={1} adjustsFontSizeToFit>
       {decimalsIndex < 0 ? text : text.slice(0, decimalsIndex)}
       {decimalsIndex >= 0 && (
-        <Text {...textProps} color={isOnInverse ? 'textOnInverseSecondary' : 'textTertiary'}>
+        <Text variant={fittedVariant} color={isOnInverse ? 'textOnInverseSecondary' : 'textTertiary'}>
           {text.slice(decimalsIndex)}
         </Text>
       )}

@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import type { ColorName, Tone } from '@/constants/colors';
 import { DISABLED_OPACITY } from '@/constants/motion';
 import { CARD_PADDING, SIZE, SPACING } from '@/constants/spacing';
+import { useWindowClass } from '@/hooks/useWindowClass';
 
 interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
@@ -15,7 +16,7 @@ interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 
   subtitle?: ReactNode;
   icon?: IconName;
   tone?: Tone;
-  /** Takes the icon tile's position. */
+  /** Takes the icon tile's position. Like the tile, it gives way to large text. */
   leading?: ReactNode;
   /** Read-only content at the end of the row, such as an amount or a chip. */
   trailing?: ReactNode;
@@ -41,13 +42,14 @@ export function ListRow({
   isDisabled,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const { isNarrow } = useWindowClass();
   const defaultAccessory = onPress && !control ? 'chevron-right' : null;
   const accessory = accessoryIcon === undefined ? defaultAccessory : accessoryIcon;
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {!isNarrow && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <View style={styles.labels}>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
+        <Text variant="rowTitle" color={titleColor} numberOfLines={isNarrow ? 4 : 2}>
           {title}
         </Text>
         {typeof subtitle === 'string' ? (

@@ -11,6 +11,7 @@ import { useToast } from '@/contexts/ToastContext';
 import type { AccountHold, NeedsYouItem } from '@/core/needsYou';
 import { describeNeedsYouItem } from '@/core/needsYouText';
 import { getEntityHref } from '@/core/routes';
+import { useRedditAdsAction } from '@/hooks/useRedditAdsAction';
 import { reportFailure } from '@/lib/runtime/runtime';
 import { selectAccount } from '@/lib/session/selectAccount';
 
@@ -37,17 +38,17 @@ export function NeedsYouRow({ item, detail, dayPhrase, hasAccountName = false }:
   const runtime = useRuntime();
   const selectedAccount = useSelectedAccount();
   const { showToast } = useToast();
-  const { browserSession, settings } = runtime.services;
-  const text = describeNeedsYouItem(item, settings.locale, dayPhrase);
+  const redditAdsAction = useRedditAdsAction();
+  const text = describeNeedsYouItem(item, runtime.services.settings.locale, dayPhrase);
   const isAccountHold = item.kind === 'ACCOUNT_HOLD';
 
   async function openItem(): Promise<void> {
-    if (item.kind === 'ACCOUNT_HOLD') return browserSession.openUrl(settings.dashboardUrl);
+    if (item.kind === 'ACCOUNT_HOLD') return redditAdsAction.onPress();
     if (item.account.id !== selectedAccount.id) {
       if (!(await selectAccount(runtime, item.account))) return;
       showToast(`Switched to ${item.account.name}`, 'info');
     }
-    router.push(getEntityHref(item.entity));
+    router.navigate(getEntityHref(item.entity));
   }
 
   return (
@@ -66,7 +67,7 @@ export function NeedsYouRow({ item, detail, dayPhrase, hasAccountName = false }:
           </Text>
           {isAccountHold && detail === 'reason' && (
             <Text variant="secondaryStrong" color="accentText">
-              Open Reddit Ads
+              {redditAdsAction.label}
             </Text>
           )}
         </>

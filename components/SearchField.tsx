@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { RADIUS, SIZE, SPACING } from '@/constants/spacing';
-import { TYPOGRAPHY } from '@/constants/typography';
+import { DEFAULT_FONT_SCALE_LIMIT, TYPOGRAPHY } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
 
 interface SearchFieldProps {
@@ -37,7 +37,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={DEFAULT_FONT_SCALE_LIMIT}
         style={[styles.input, { color: colors.text }]}
       />
       {value !== '' && (

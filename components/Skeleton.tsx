@@ -41,11 +41,11 @@ export function SkeletonGroup({ label, style, children }: SkeletonGroupProps): R
   );
 }
 
-/** Has the shape of a `ListRow` with a tile and a subtitle. */
-export function SkeletonRow(): ReactElement {
+/** Has the shape of a `ListRow` with a subtitle. */
+export function SkeletonRow({ hasTile = true }: { hasTile?: boolean }): ReactElement {
   return (
     <View style={styles.row}>
-      <Skeleton width={SIZE.tile} height={SIZE.tile} radius={RADIUS.tile} />
+      {hasTile && <Skeleton width={SIZE.tile} height={SIZE.tile} radius={RADIUS.tile} />}
       <View style={styles.labels}>
         <Skeleton width="55%" height={14} />
         <Skeleton width="80%" height={12} />
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: SPACING.md,
   },
-  labels: { flex: 1, gap: SPACING.sm },
+  labels: { flex: 1, minHeight: SIZE.tile, justifyContent: 'center', gap: SPACING.sm },
 });

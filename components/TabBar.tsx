@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 import { RADIUS, SIZE } from '@/constants/spacing';
-import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
+import { COLUMN_FONT_SCALE_LIMIT } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
 
 const TABS: readonly { routeName: string; label: string; icon: IconName }[] = [
@@ -50,7 +50,7 @@ export function TabBar({ state, emitter, navigateToTab, insets, needsYouCount }:
               variant="smallLabel"
               color={isActive ? 'text' : 'textTertiary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              maxFontSizeMultiplier={COLUMN_FONT_SCALE_LIMIT}
             >
               {label}
             </Text>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { TYPOGRAPHY, type TextVariant } from '@/constants/typography';
+import { DEFAULT_FONT_SCALE_LIMIT, FONT_SCALE_LIMITS, TYPOGRAPHY, type TextVariant } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
 
 interface TextProps extends NativeTextProps {
@@ -17,7 +17,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...textPr
   const textAlign = align ?? 'left';
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant] ?? DEFAULT_FONT_SCALE_LIMIT}
       {...textProps}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign, flexShrink: 1 }, style]}
     />

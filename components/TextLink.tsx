@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import type { ColorName } from '@/constants/colors';
 import { DISABLED_OPACITY } from '@/constants/motion';
 import { SIZE, SPACING } from '@/constants/spacing';
-import type { TextVariant } from '@/constants/typography';
+import { DEFAULT_FONT_SCALE_LIMIT, type TextVariant } from '@/constants/typography';
 
 interface TextLinkProps {
   label: string;
@@ -16,6 +16,7 @@ interface TextLinkProps {
   icon?: IconName;
   variant?: TextVariant;
   color?: ColorName;
+  maxFontSizeMultiplier?: number;
   role?: 'button' | 'link';
   isDisabled?: boolean;
   'aria-label'?: string;
@@ -28,6 +29,7 @@ export function TextLink({
   icon,
   variant = 'bodyStrong',
   color = 'accentText',
+  maxFontSizeMultiplier = DEFAULT_FONT_SCALE_LIMIT,
   role = 'button',
   isDisabled,
   'aria-label': ariaLabel,
@@ -41,7 +43,7 @@ export function TextLink({
       onPress={() => onPress()}
       style={[styles.link, isDisabled && { opacity: DISABLED_OPACITY }, style]}
     >
-      <Text variant={variant} color={color}>
+      <Text variant={variant} color={color} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </Text>
       {icon && <Icon name={icon} size={14} color={color} />}

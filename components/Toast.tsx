@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import { Platform, StyleSheet } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -26,10 +28,15 @@ interface ToastProps {
 
 export function Toast({ message, kind, onDismiss }: ToastProps): ReactElement {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  // The library reports the keyboard's height as a negative offset.
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const positionStyle = useAnimatedStyle(() => ({
+    bottom: Math.max(bottomInset + SIZE.tabBar, -keyboardOffset.get()) + SPACING.md,
+  }));
   useAnnouncement(message);
 
-  return (
+  const toast = (
     <Animated.View
       role="alert"
       // A tap must not reach a control that the toast hides.
@@ -38,11 +45,8 @@ export function Toast({ message, kind, onDismiss }: ToastProps): ReactElement {
       entering={FadeInDown.duration(DURATION_MS.slide)}
       style={[
         styles.toast,
-        {
-          bottom: insets.bottom + SIZE.tabBar + SPACING.md,
-          backgroundColor: colors.overlay,
-          boxShadow: `0 6px 20px ${colors.shadow}`,
-        },
+        { backgroundColor: colors.overlay, boxShadow: `0 6px 20px ${colors.shadow}` },
+        positionStyle,
       ]}
     >
       <Icon {...APPEARANCES[kind]} />
@@ -51,6 +55,10 @@ export function Toast({ message, kind, onDismiss }: ToastProps): ReactElement {
       </Text>
     </Animated.View>
   );
+
+  // iOS presents modals and sheets above the root view, where they would hide a write's result.
+  if (Platform.OS !== 'ios') return toast;
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>;
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/spacing';
+import { useWindowClass } from '@/hooks/useWindowClass';
 
 interface ValuePointProps {
   icon: IconName;
@@ -13,9 +14,11 @@ interface ValuePointProps {
 }
 
 export function ValuePoint({ icon, title, detail }: ValuePointProps): ReactElement {
+  const { isNarrow } = useWindowClass();
+
   return (
-    <View style={styles.row}>
-      <IconTile icon={icon} />
+    <View accessible style={styles.row}>
+      {!isNarrow && <IconTile icon={icon} />}
       <View style={styles.labels}>
         <Text variant="rowTitle">{title}</Text>
         <Text variant="secondary" color="textSecondary">

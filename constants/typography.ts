@@ -36,5 +36,20 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
-/** The font scale limit for text in a fixed grid, such as tab labels and chart labels. */
+/** The font scale limit for text in a bar that never scrolls away, or in a fixed grid. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;
+
+/** The font scale limit for labels that sit side by side in narrow columns. */
+export const COLUMN_FONT_SCALE_LIMIT = 1.15;
+
+export const DEFAULT_FONT_SCALE_LIMIT = 2;
+
+/** Text that is large already grows less, as the system's own titles do, so that its words fit a line. */
+export const FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
+  mainAmount: COMPACT_FONT_SCALE_LIMIT,
+  detailAmount: COMPACT_FONT_SCALE_LIMIT,
+  headline: COMPACT_FONT_SCALE_LIMIT,
+  screenTitle: COMPACT_FONT_SCALE_LIMIT,
+  sheetTitle: 1.5,
+  statistic: 1.6,
+};

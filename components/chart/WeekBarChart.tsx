@@ -4,12 +4,13 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { BarCanvas, getBarHeights } from '@/components/chart/BarCanvas';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/spacing';
+import { COLUMN_FONT_SCALE_LIMIT } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
 import { useHaptics } from '@/hooks/useHaptics';
 
 const BAR_AREA_HEIGHT = 76;
 const LABEL_HEIGHT = 20;
-const LABEL_FONT_SCALE_LIMIT = 1.15;
+
 export const WEEK_CHART_HEIGHT = BAR_AREA_HEIGHT + 2 * LABEL_HEIGHT;
 
 export interface WeekBar {
@@ -51,7 +52,7 @@ export function WeekBarChart({ bars, selectedIndex, onSelect }: WeekBarChartProp
             color: index === selectedIndex ? 'textOnInverse' : 'textOnInverseSecondary',
             numberOfLines: 1,
             adjustsFontSizeToFit: true,
-            maxFontSizeMultiplier: LABEL_FONT_SCALE_LIMIT,
+            maxFontSizeMultiplier: COLUMN_FONT_SCALE_LIMIT,
           } as const;
           return (
             <Pressable

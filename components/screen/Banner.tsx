@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
 import { SCREEN_MARGIN, SIZE, SPACING } from '@/constants/spacing';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 
@@ -23,13 +24,14 @@ export function Banner({ icon, message, isAccent = false, action }: BannerProps)
   const isFocused = useIsFocused();
   useAnnouncement(isFocused && !isAccent ? message : null);
   const color = isAccent ? 'onAccent' : 'textOnInverse';
+  const textProps = { variant: 'chip', color, maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT } as const;
   return (
     <View role="status" style={[styles.banner, { backgroundColor: isAccent ? colors.accent : colors.overlay }]}>
       <Icon name={icon} size={14} color={color} />
-      <Text variant="chip" color={color} style={styles.message}>
+      <Text {...textProps} style={styles.message}>
         {message}
       </Text>
-      {action && <TextLink {...action} variant="chip" color={color} style={styles.action} />}
+      {action && <TextLink {...action} {...textProps} style={styles.action} />}
     </View>
   );
 }
@@ -45,5 +47,5 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, paddingVertical: SPACING.xs },
   // The touch target is taller than the banner, and overflows it evenly.
-  action: { maxWidth: '50%', marginVertical: -ACTION_OVERFLOW, paddingVertical: ACTION_OVERFLOW + SPACING.xs },
+  action: { maxWidth: '60%', marginVertical: -ACTION_OVERFLOW, paddingVertical: ACTION_OVERFLOW + SPACING.xs },
 });

@@ -16,7 +16,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement
         icon="alert-triangle"
         tone="warning"
         title="Something went wrong"
-        message="Pacelight couldn’t show this screen. Try again to load it afresh."
+        message="Pacelight couldn’t show this screen. Try again to reload it."
       >
         <Button label="Try again" size="small" onPress={resetErrorBoundary} />
       </EmptyState>

@@ -35,12 +35,12 @@ export function ListScreen<Item>({
   ...listProps
 }: ListScreenProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
-  const scrollProps = useScrollProps(onRefresh);
+  const { isScrolled, ...scrollProps } = useScrollProps(onRefresh);
   const paddingBottom = useBottomPadding();
   useScrollToTop(listRef);
 
   return (
-    <Screen {...{ header, hasBanner, updatedAtMs, hasRefreshFailed, onRefresh }}>
+    <Screen {...{ header, hasBanner, updatedAtMs, hasRefreshFailed, onRefresh, isScrolled }}>
       <FlashList
         ref={listRef}
         {...scrollProps}

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Divider } from '@/components/Divider';
 import { StatusBanner, type DataStatusProps } from '@/components/screen/StatusBanner';
 import { useColors } from '@/hooks/useColors';
 
@@ -14,19 +16,27 @@ export interface ScreenProps extends DataStatusProps {
 export function Screen({
   header,
   hasBanner = true,
+  isScrolled,
   children,
   ...dataStatus
-}: ScreenProps & { children: ReactNode }): ReactElement {
+}: ScreenProps & { isScrolled: boolean; children: ReactNode }): ReactElement {
   const colors = useColors();
+  // `SafeAreaView` measures its own position, so it would jump while a modal slides in.
+  const { top: paddingTop } = useSafeAreaInsets();
+
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={[styles.screen, { backgroundColor: colors.page }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop, backgroundColor: colors.page }]}>
       {hasBanner && <StatusBanner {...dataStatus} />}
       {header}
+      <View style={!isScrolled && styles.invisible}>
+        <Divider />
+      </View>
       {children}
-    </SafeAreaView>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  invisible: { opacity: 0 },
 });

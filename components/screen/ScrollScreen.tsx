@@ -14,13 +14,19 @@ interface ScrollScreenProps extends ScreenProps {
 
 export function ScrollScreen({ footer, children, ...screenProps }: ScrollScreenProps): ReactElement {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const scrollProps = useScrollProps(screenProps.onRefresh);
+  const { isScrolled, ...scrollProps } = useScrollProps(screenProps.onRefresh);
   const paddingBottom = useBottomPadding();
   useScrollToTop(scrollRef);
 
   return (
-    <Screen {...screenProps}>
-      <ScrollView ref={scrollRef} {...scrollProps} contentContainerStyle={[styles.content, { paddingBottom }]}>
+    <Screen {...screenProps} isScrolled={isScrolled}>
+      <ScrollView
+        ref={scrollRef}
+        {...scrollProps}
+        scrollEventThrottle={16}
+        tabIndex={0}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
         {children}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </ScrollView>

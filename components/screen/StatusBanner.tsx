@@ -43,7 +43,7 @@ export function StatusBanner({ updatedAtMs, hasRefreshFailed, onRefresh }: DataS
     <Banner
       icon="alert-circle"
       message={appendLastUpdated('Couldn’t refresh')}
-      action={onRefresh && { label: 'Retry', onPress: onRefresh }}
+      action={onRefresh && { label: 'Try again', onPress: onRefresh }}
     />
   );
 }

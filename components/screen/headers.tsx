@@ -7,7 +7,6 @@ import { Pressable } from '@/components/Pressable';
 import { goBack } from '@/components/screen/goBack';
 import { Text } from '@/components/Text';
 import { SCREEN_MARGIN, SIZE, SPACING } from '@/constants/spacing';
-import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
 
 interface HeaderProps {
   /** Icon buttons beside a title, and a text link otherwise. */
@@ -26,7 +25,7 @@ export function HeaderBar({ actions, children }: HeaderProps & { children: React
 export function TitleHeader({ title, actions }: HeaderProps & { title: string }): ReactElement {
   return (
     <HeaderBar actions={actions}>
-      <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+      <Text role="heading" variant="screenTitle">
         {title}
       </Text>
     </HeaderBar>

@@ -13,14 +13,23 @@ export function useBottomPadding(): number {
   return SPACING.lg + (isInTab ? 0 : insets.bottom);
 }
 
-type ScrollProps = Pick<ScrollViewProps, 'refreshControl' | 'keyboardShouldPersistTaps' | 'keyboardDismissMode'>;
+type ScrollProps = Pick<
+  ScrollViewProps,
+  'refreshControl' | 'keyboardShouldPersistTaps' | 'keyboardDismissMode' | 'onScroll'
+> & {
+  /** True when content has moved beneath the header. */
+  isScrolled: boolean;
+};
 
 export function useScrollProps(onRefresh: (() => Promise<unknown>) | undefined): ScrollProps {
   const colors = useColors();
   // Tracks only the user's pull: showing the spinner for a background refetch would shift the content.
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return {
+    isScrolled,
+    onScroll: ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SPACING.xs),
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
     refreshControl: onRefresh && (

@@ -63,5 +63,5 @@ test('disables Confirm and says why when the connection is lost', async () => {
   await act(async () => app.setOffline(true));
 
   expect(getButton('Confirm')).toBeDisabled();
-  expect(screen.getByText('Reconnect to make this change.')).toBeOnTheScreen();
+  expect(screen.getByText('Go online to make this change.')).toBeOnTheScreen();
 });

@@ -152,7 +152,7 @@ test.each([
   [/^Running/, '/campaigns'],
   ['Needs you, 1. See all', '/needs-you'],
   [/Shop readers/, '/ad-group/shop_group'],
-  ['Change history', '/history'],
+  [/Change history/, '/history'],
 ])('the button %s opens %s', async (name, pathname) => {
   const app = await renderHome();
   await userEvent.press(await screen.findByRole('button', { name }));

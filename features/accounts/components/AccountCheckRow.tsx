@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import type { AccountCheck } from '@/core/accountCheck';
 import { AccountTile } from '@/features/accounts/components/AccountTile';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useWindowClass } from '@/hooks/useWindowClass';
 
 /** Below this width, at the default text size, an amount beside the name would leave the name no room. */
 const MIN_WIDTH_FOR_TRAILING_AMOUNT = 360;
@@ -22,10 +23,13 @@ export function AccountCheckRow({ check, isSelected, onPress }: AccountCheckRowP
   const { name } = check.account;
   const formatters = useFormatters(check.account);
   const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useWindowClass();
+  const hasTrailingAmount = width / fontScale >= MIN_WIDTH_FOR_TRAILING_AMOUNT;
   const rowProps = {
     title: name,
     leading: <AccountTile name={name} isSelected={isSelected} />,
-    accessoryIcon: null,
+    // A narrow row has no tile to show the selection.
+    accessoryIcon: isNarrow && isSelected ? 'check' : null,
     role: 'radio',
     'aria-checked': isSelected,
     onPress,
@@ -43,17 +47,20 @@ export function AccountCheckRow({ check, isSelected, onPress }: AccountCheckRowP
             {status}
           </Text>
         }
-        trailing={isPending && <Skeleton width={64} height={16} />}
+        trailing={isPending && hasTrailingAmount && <Skeleton width={64} height={16} />}
       />
     );
   }
 
   const { spendTodayMicro, runningCount, needsYouItems, isPartial } = check.summary.value;
   const spend = formatters.formatMoney(spendTodayMicro);
-  const running = runningCount === 0 ? 'Nothing running' : `${formatters.formatCount(runningCount)} running`;
+  const isOnHold = needsYouItems.some(({ kind }) => kind === 'ACCOUNT_HOLD');
+  const running =
+    runningCount === 0
+      ? 'Nothing running'
+      : `${formatters.formatCount(runningCount)} ${isOnHold ? 'on hold' : 'running'}`;
   const status = isPartial ? `${running}, partly checked` : running;
   const problems = needsYouItems.length > 0 ? `, ${formatters.formatCountedNoun(needsYouItems.length, 'problem')}` : '';
-  const hasTrailingAmount = width / fontScale >= MIN_WIDTH_FOR_TRAILING_AMOUNT;
 
   return (
     <ListRow

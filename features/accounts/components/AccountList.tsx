@@ -5,10 +5,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListSectionLabel } from '@/components/ListSectionLabel';
 import { hasLoadFailed, LoadFailure } from '@/components/LoadFailure';
 import { Notice } from '@/components/Notice';
-import { RowGroup, RowGroupItem } from '@/components/RowGroup';
+import { RowGroupItem } from '@/components/RowGroup';
+import { RowGroupSkeleton } from '@/components/RowGroupSkeleton';
 import { ListScreen } from '@/components/screen/ListScreen';
 import { SearchField } from '@/components/SearchField';
-import { SkeletonGroup, SkeletonRow } from '@/components/Skeleton';
 import { SCREEN_MARGIN, SPACING } from '@/constants/spacing';
 import type { AccountDirectory } from '@/core/adsApi';
 import type { AdAccount } from '@/core/entities';
@@ -43,6 +43,8 @@ export function AccountList({
   const [searchText, setSearchText] = useState('');
   const isReady = directory.status === 'ready';
   const hasAccounts = isReady && directory.value.accounts.length > 0;
+  // While the accounts load, the parts above them already take their space.
+  const isListed = hasAccounts || directory.status === 'loading';
   const isIncomplete = isReady && directory.value.unreadableCount > 0;
 
   function renderPlaceholder(): ReactNode {
@@ -60,15 +62,7 @@ export function AccountList({
       );
     }
     if (isReady) return emptyState;
-    return (
-      <SkeletonGroup label="Loading accounts">
-        <RowGroup>
-          <SkeletonRow />
-          <SkeletonRow />
-          <SkeletonRow />
-        </RowGroup>
-      </SkeletonGroup>
-    );
+    return <RowGroupSkeleton label="Loading accounts" rowCount={3} hasSectionLabel />;
   }
 
   return (
@@ -77,14 +71,14 @@ export function AccountList({
       header={
         <>
           {header}
-          {hasAccounts && hasSearch && (
+          {isListed && hasSearch && (
             <View style={styles.search}>
               <SearchField label="Search accounts" value={searchText} onChangeText={setSearchText} />
             </View>
           )}
         </>
       }
-      listHeader={hasAccounts && searchText === '' && introduction}
+      listHeader={isListed && searchText === '' && introduction}
       listFooter={
         isIncomplete && (
           <Notice

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
+import { goBack } from '@/components/screen/goBack';
 import { ModalHeader } from '@/components/screen/headers';
 import { useSelectedAccount } from '@/contexts/SelectedAccountContext';
 import { useRuntime } from '@/contexts/ServicesContext';
@@ -17,6 +17,8 @@ import { createDirectoryQuery } from '@/lib/queries/loginQueries';
 import { reportFailure } from '@/lib/runtime/runtime';
 import { selectAccount } from '@/lib/session/selectAccount';
 
+import { TotalsCardSkeleton } from './TotalsCard';
+
 const DIRECTORY_MAX_AGE_MS = 5 * MINUTE_MS;
 
 export function AccountSwitcher(): ReactElement {
@@ -29,12 +31,12 @@ export function AccountSwitcher(): ReactElement {
   const { checks, progress, dataStatus } = useAccountChecks(sortedDirectory);
   const checksByAccountId = new Map(checks.map((check) => [check.account.id, check]));
 
-  // It closes once the selection has changed, so that Home never shows the previous account. Awaiting `selectAccount`
+  // It closes once the selection has changed, so that no tab shows the previous account. Awaiting `selectAccount`
   // would also wait for its database write, which queues behind the cache writes of the accounts being checked.
   const [chosenAccountId, setChosenAccountId] = useState<string | null>(null);
   const hasSwitched = chosenAccountId === selectedAccount.id;
   useEffect(() => {
-    if (hasSwitched) router.dismissTo('/');
+    if (hasSwitched) goBack();
   }, [hasSwitched]);
 
   function switchAccount(account: AdAccount): void {
@@ -49,7 +51,13 @@ export function AccountSwitcher(): ReactElement {
       dataStatus={dataStatus}
       header={<ModalHeader title="Accounts" />}
       hasSearch
-      introduction={<TotalsCard checks={checks} progress={progress} dataStatus={dataStatus} />}
+      introduction={
+        loadedDirectory ? (
+          <TotalsCard checks={checks} progress={progress} dataStatus={dataStatus} />
+        ) : (
+          <TotalsCardSkeleton />
+        )
+      }
       renderAccount={(account) => (
         <AccountCheckRow
           check={checksByAccountId.get(account.id) ?? { account, status: 'pending' }}

@@ -2,9 +2,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { RadioMark } from '@/components/RadioMark';
 import { TitleHeader } from '@/components/screen/headers';
 import { Text } from '@/components/Text';
 import { useRuntime } from '@/contexts/ServicesContext';
@@ -14,6 +14,7 @@ import { AccountList } from '@/features/accounts/components/AccountList';
 import { getInitials } from '@/features/accounts/core/accountEntries';
 import { useDataStatus } from '@/hooks/useDataStatus';
 import { useLoadable } from '@/hooks/useLoadable';
+import { useRedditAdsAction } from '@/hooks/useRedditAdsAction';
 import { useIsPro } from '@/hooks/useSession';
 import { createDirectoryQuery } from '@/lib/queries/loginQueries';
 import { reportFailure } from '@/lib/runtime/runtime';
@@ -33,7 +34,7 @@ export function ChooseAccountScreen(): ReactElement {
   const directory = useLoadable(createDirectoryQuery(runtime));
   const dataStatus = useDataStatus([directory]);
   const [chosenAccountId, setChosenAccountId] = useState<string | null>(null);
-  const { browserSession, settings } = runtime.services;
+  const redditAdsAction = useRedditAdsAction();
 
   const accounts = directory.status === 'ready' ? directory.value.accounts : [];
   const chosenAccount = accounts.find(({ id }) => id === chosenAccountId);
@@ -51,11 +52,13 @@ export function ChooseAccountScreen(): ReactElement {
       header={<TitleHeader title={hasChoice ? 'Choose an account' : 'Your ad accounts'} />}
       hasSearch={accounts.length >= MIN_ACCOUNT_COUNT_FOR_SEARCH}
       introduction={
-        <Text color="textSecondary">
-          {isPro
-            ? 'Pick one to start with. You can switch at any time from Home.'
-            : 'The free plan follows one account, and your choice is fixed until you disconnect. Pro includes them all.'}
-        </Text>
+        hasChoice && (
+          <Text color="textSecondary">
+            {isPro
+              ? 'Pick one to start with. You can switch at any time from Home.'
+              : 'The free plan follows one account, and your choice is fixed until you disconnect. Pro includes them all.'}
+          </Text>
+        )
       }
       renderAccount={(account) => (
         <ListRow
@@ -66,13 +69,7 @@ export function ChooseAccountScreen(): ReactElement {
           subtitle={account.currency}
           leading={<IconTile initials={getInitials(account.name)} />}
           accessoryIcon={null}
-          trailing={
-            account === chosenAccount ? (
-              <Icon name="check-circle" size={20} color="accentText" />
-            ) : (
-              <Icon name="circle" size={20} color="fieldBorder" />
-            )
-          }
+          trailing={<RadioMark isSelected={account === chosenAccount} />}
           onPress={() => setChosenAccountId(account.id)}
         />
       )}
@@ -82,12 +79,7 @@ export function ChooseAccountScreen(): ReactElement {
           title="No ad accounts yet"
           message="This Reddit login has no ad account. Create one on Reddit Ads, or disconnect and use another login."
         >
-          <Button
-            label="Open Reddit Ads"
-            icon="external-link"
-            size="small"
-            onPress={() => reportFailure(runtime, browserSession.openUrl(settings.dashboardUrl))}
-          />
+          <Button {...redditAdsAction} size="small" />
           <Button label="Check again" variant="secondary" size="small" onPress={dataStatus.onRefresh} />
         </EmptyState>
       }

@@ -21,7 +21,7 @@ export function LockedAccountView(): ReactElement {
   return (
     <ScrollScreen
       header={<ModalHeader title="Accounts" />}
-      footer={<Button label="See Pacelight Pro" onPress={() => router.push('/paywall')} />}
+      footer={<Button label="See Pacelight Pro" onPress={() => router.navigate('/paywall')} />}
     >
       <RowGroup>
         <ListRow

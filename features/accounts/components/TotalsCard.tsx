@@ -79,6 +79,19 @@ export function TotalsCard({ checks, progress, dataStatus }: TotalsCardProps): R
   );
 }
 
+export function TotalsCardSkeleton(): ReactElement {
+  return (
+    <Card variant="inverse" style={styles.card}>
+      <Skeleton isOnInverse width={170} height={14} />
+      <View style={styles.amount}>
+        <Skeleton isOnInverse width={96} height={20} />
+      </View>
+      <Skeleton isOnInverse width={120} height={18} />
+      <Skeleton isOnInverse width={180} height={14} style={styles.linkSkeleton} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingBottom: SPACING.md },
   amounts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },

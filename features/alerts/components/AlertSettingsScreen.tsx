@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ErrorState } from '@/components/ErrorState';
+import { PageTitle } from '@/components/PageTitle';
 import { RowGroup } from '@/components/RowGroup';
 import { DetailHeader } from '@/components/screen/headers';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
@@ -58,7 +59,7 @@ function AlertSettingsContent(): ReactElement {
   if (!isLoaded || !status) return <AlertSettingsSkeleton />;
 
   const { permissionStatus, lastCheck } = status;
-  const openPaywall = (): void => router.push('/paywall');
+  const openPaywall = (): void => router.navigate('/paywall');
 
   async function saveChanges(changes: Partial<AlertSettings>): Promise<void> {
     await updateSettings(changes).catch((saveError: unknown) => {
@@ -111,9 +112,7 @@ function AlertSettingsContent(): ReactElement {
 export function AlertSettingsScreen(): ReactElement {
   return (
     <ScrollScreen header={<DetailHeader backLabel="Settings" />}>
-      <Text role="heading" variant="screenTitle">
-        Alerts
-      </Text>
+      <PageTitle title="Alerts" />
       <AlertSettingsContent />
     </ScrollScreen>
   );

@@ -33,7 +33,7 @@ export function SampleSpendCard(): ReactElement {
   });
 
   return (
-    <Card variant="inverse">
+    <Card variant="inverse" style={styles.card}>
       <View style={styles.heading}>
         <Text variant="sectionLabel" color="textOnInverseSecondary">
           Spent {bars[selectedIndex]?.label}
@@ -51,6 +51,7 @@ export function SampleSpendCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.xs },
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   badge: { paddingHorizontal: SPACING.sm, paddingVertical: 2, borderWidth: 1, borderRadius: RADIUS.pill },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '@/components/BrandMark';
 import { Button } from '@/components/Button';
@@ -11,15 +11,13 @@ import { ValuePoint } from '@/components/ValuePoint';
 import { SPACING } from '@/constants/spacing';
 import { useAppState, useRuntime } from '@/contexts/ServicesContext';
 import { useProducts } from '@/hooks/useProducts';
+import { useWindowClass } from '@/hooks/useWindowClass';
 import { reportFailure } from '@/lib/runtime/runtime';
 import { startSampleSession } from '@/lib/session/startSession';
 
 import type { SignInStatus } from '../api/createSignInFlow';
 import { useSignIn } from '../hooks/useSignIn';
 import { SampleSpendCard } from './SampleSpendCard';
-
-/** On a shorter screen, the illustration would push the buttons out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 740;
 
 const CONNECT_LABELS: Record<SignInStatus, string> = {
   idle: 'Connect account',
@@ -44,7 +42,7 @@ export function WelcomeScreen(): ReactElement {
   const { status, startSignIn } = useSignIn();
   const needsReconnect = useAppState((state) => state.preferences.needsReconnect);
   const isBusy = status === 'authorizing' || status === 'completing';
-  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+  const { isShort } = useWindowClass();
   // Stores the plans for the Paywall of sample mode, which makes no request.
   useProducts();
 
@@ -82,7 +80,7 @@ export function WelcomeScreen(): ReactElement {
           message="Your Reddit sign-in has ended. Connect again to see your ads."
         />
       ) : (
-        hasRoomForIllustration && <SampleSpendCard />
+        !isShort && <SampleSpendCard />
       )}
       <Text role="heading" variant="headline" style={styles.headline}>
         {'Your Reddit ads,\nin your pocket.'}

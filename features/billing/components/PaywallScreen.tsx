@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ModalHeader } from '@/components/screen/headers';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { TextLink } from '@/components/TextLink';
-import { SPACING } from '@/constants/spacing';
 import { useProducts } from '@/hooks/useProducts';
 import { useIsOffline, useIsPro, useIsSample } from '@/hooks/useSession';
 
@@ -29,7 +27,6 @@ export function PaywallScreen(): ReactElement {
       label={checkout.restoration.isPending ? 'Restoring…' : 'Restore'}
       isDisabled={checkout.isBusy || isOffline}
       onPress={checkout.startRestoration}
-      style={styles.restoreButton}
     />
   );
 
@@ -63,7 +60,3 @@ export function PaywallScreen(): ReactElement {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  restoreButton: { marginRight: SPACING.sm },
-});

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Icon } from '@/components/Icon';
 import { Pressable } from '@/components/Pressable';
+import { RadioMark } from '@/components/RadioMark';
 import { Text } from '@/components/Text';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import type { Product } from '@/core/services/billing';
@@ -41,7 +41,7 @@ export function PlanCard({ product, isSelected, isDisabled, onSelect, style }: P
     >
       <View style={styles.heading}>
         <Text variant="bodyStrong">{title}</Text>
-        <Icon name={isSelected ? 'check-circle' : 'circle'} color={isSelected ? 'accentText' : 'fieldBorder'} />
+        <RadioMark isSelected={isSelected} />
       </View>
       <View style={styles.price}>
         <Text variant="statistic">{product.displayPrice}</Text>

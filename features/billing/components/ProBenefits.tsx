@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '@/components/BrandMark';
 import type { IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
+import { ValuePoint } from '@/components/ValuePoint';
 import { SIZE, SPACING } from '@/constants/spacing';
-import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
+import { useWindowClass } from '@/hooks/useWindowClass';
 
 const BENEFITS: { icon: IconName; title: string; detail: string }[] = [
   { icon: 'toggle-right', title: 'Pause or turn on in one tap', detail: 'Campaigns, ad groups and ads' },
@@ -17,25 +17,21 @@ const BENEFITS: { icon: IconName; title: string; detail: string }[] = [
 ];
 
 export function ProBenefits(): ReactElement {
+  const { isShort } = useWindowClass();
+
   return (
-    <View style={styles.container}>
+    <View style={isShort ? styles.shortContainer : styles.container}>
       <View style={styles.row}>
         <BrandMark size={SIZE.touchTarget} />
         <StatusChip label="Pacelight Pro" tone="accent" hasDot={false} />
       </View>
-      <Text role="heading" variant="headline" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-        {'Fix it from\nwherever you are.'}
-      </Text>
-      {BENEFITS.map(({ icon, title, detail }) => (
-        <View key={title} accessible style={styles.row}>
-          <IconTile icon={icon} />
-          <View style={styles.labels}>
-            <Text variant="rowTitle">{title}</Text>
-            <Text variant="secondary" color="textSecondary">
-              {detail}
-            </Text>
-          </View>
-        </View>
+      {!isShort && (
+        <Text role="heading" variant="headline">
+          {'Fix it from\nwherever you are.'}
+        </Text>
+      )}
+      {BENEFITS.map((benefit) => (
+        <ValuePoint key={benefit.title} {...benefit} />
       ))}
     </View>
   );
@@ -43,6 +39,6 @@ export function ProBenefits(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.lg, marginBottom: SPACING.md },
+  shortContainer: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  labels: { flex: 1 },
 });

@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { goBack } from '@/components/screen/goBack';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
 import { SPACING } from '@/constants/spacing';
-import { useRuntime } from '@/contexts/ServicesContext';
+import { useRuntime, useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
 import type { Product } from '@/core/services/billing';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useIsOffline, useIsPro } from '@/hooks/useSession';
 import { reportFailure } from '@/lib/runtime/runtime';
 import { exitSampleMode } from '@/lib/session/endSession';
@@ -23,8 +25,8 @@ export function PurchaseActions({ product, checkout }: { product?: Product; chec
   const planText = product && describePlan(product);
   return (
     <View style={styles.actions}>
-      <PurchaseNotice checkout={checkout} />
-      {isOffline && <Notice tone="neutral" icon="wifi-off" title="You’re offline" message="Go online to subscribe." />}
+      <OfflineNotice message="Go online to subscribe." />
+      {(!isOffline || checkout.hasOpenOrder) && <PurchaseNotice checkout={checkout} />}
       <Button
         label={planText?.actionLabel ?? 'Subscribe'}
         isLoading={checkout.purchase.isPending}
@@ -78,16 +80,15 @@ export function SampleActions(): ReactElement {
 }
 
 export function LegalLinks(): ReactElement {
-  const runtime = useRuntime();
-  const { browserSession, settings } = runtime.services;
-  const openUrl = (url: string): void => void reportFailure(runtime, browserSession.openUrl(url));
+  const { settings } = useServices();
+  const openUrl = useOpenUrl();
   return (
     <View style={styles.links}>
       <TextLink
         role="link"
         variant="chip"
         label="Terms"
-        style={styles.link}
+
         onPress={() => openUrl(settings.termsUrl)}
       />
       <Text aria-hidden variant="chip" color="textSecondary">
@@ -97,7 +98,7 @@ export function LegalLinks(): ReactElement {
         role="link"
         variant="chip"
         label="Privacy"
-        style={styles.link}
+
         onPress={() => openUrl(settings.privacyUrl)}
       />
     </View>
@@ -106,6 +107,11 @@ export function LegalLinks(): ReactElement {
 
 const styles = StyleSheet.create({
   actions: { gap: SPACING.md },
-  links: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', marginTop: -SPACING.xs },
-  link: { paddingHorizontal: SPACING.sm },
+  links: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    marginTop: -SPACING.xs,
+  },
 });

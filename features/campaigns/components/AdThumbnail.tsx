@@ -18,7 +18,14 @@ export function AdThumbnail({ ad, size }: { ad: Ad; size: number }): ReactElemen
     <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor: colors.selected }]}>
       <Icon name={creative?.format === 'TEXT' ? 'type' : 'image'} size={size * 0.4} color="textTertiary" />
       {creative?.thumbnail ? (
-        <Image source={creative.thumbnail} recyclingKey={ad.id} alt="" style={StyleSheet.absoluteFill} />
+        // A disk cache would keep the creatives on the phone after Disconnect.
+        <Image
+          cachePolicy="memory"
+          source={creative.thumbnail}
+          recyclingKey={ad.id}
+          alt=""
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );

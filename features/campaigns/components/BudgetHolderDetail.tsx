@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
+import { RowGroupSkeleton } from '@/components/RowGroupSkeleton';
 import { DetailHeader } from '@/components/screen/headers';
 import { ListScreen } from '@/components/screen/ListScreen';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -37,7 +38,6 @@ import { LifetimeLimitCard, NoSpendCapCard } from './LifetimeLimitCard';
 import { CardLoadFailure } from './queryFailures';
 import { RangeControl } from './RangeControl';
 import { RelatedLinks } from './RelatedLinks';
-import { RowGroupSkeleton } from './RowGroupSkeleton';
 import { SpendCard } from './SpendCard';
 
 /** Below a longer list the links would be out of reach, so they move above it. */
@@ -123,7 +123,9 @@ export function BudgetHolderDetail({
       )}
       placeholder={
         <>
-          {childList.status === 'loading' && <RowGroupSkeleton label={`Loading ${childNoun}`} rowCount={2} />}
+          {childList.status === 'loading' && (
+            <RowGroupSkeleton label={`Loading ${childNoun}`} rowCount={2} hasTiles={holder.type === 'adGroup'} />
+          )}
           <CardLoadFailure loadable={childList} subject={`the ${childNoun}`} />
           {list?.unreadableCount === 0 && (
             <Card>

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ChangeHistoryRow } from '@/components/ChangeHistoryRow';
+import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
-import { TextLink } from '@/components/TextLink';
 import type { Campaign } from '@/core/entities';
 import type { Loadable } from '@/core/loadable';
 import type { AccountMetrics } from '@/core/metrics';
@@ -26,7 +26,9 @@ export function CampaignListFooter({ campaigns, metrics }: CampaignListFooterPro
           Archived or unlisted campaigns spent another {formatMoney(unlistedMetrics.spendMicro)}.
         </Text>
       ) : null}
-      <TextLink label="Change history" icon="chevron-right" onPress={() => router.navigate('/history')} />
+      <RowGroup>
+        <ChangeHistoryRow />
+      </RowGroup>
     </>
   );
 }

@@ -7,11 +7,12 @@ import { Pressable } from '@/components/Pressable';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
-import { CARD_GAP, CARD_PADDING, RADIUS, SPACING } from '@/constants/spacing';
+import { CARD_GAP, CARD_PADDING, RADIUS, SIZE, SPACING } from '@/constants/spacing';
 import type { DisplayStatus } from '@/core/displayStatus';
 import type { Campaign } from '@/core/entities';
 import { getEntityHref } from '@/core/routes';
 import { StatusSwitch } from '@/features/editing';
+import { useWindowClass } from '@/hooks/useWindowClass';
 
 import { STATUS_CHIPS } from '../core/entityText';
 import type { RowMetrics } from '../core/metricText';
@@ -35,14 +36,18 @@ export const CampaignRow = memo(function CampaignRow({
   metrics,
   hasCostPerConversion,
 }: CampaignRowProps): ReactElement {
+  const { isNarrow } = useWindowClass();
+
   return (
     <Card isPadded={false}>
       <Pressable onPress={() => router.navigate(getEntityHref(campaign))} style={styles.content}>
-        <View style={styles.heading}>
-          <Text variant="rowTitle" numberOfLines={2}>
+        <View style={isNarrow ? styles.narrowHeading : styles.heading}>
+          <Text variant="rowTitle" numberOfLines={isNarrow ? 4 : 2}>
             {campaign.name}
           </Text>
-          <StatusChip {...STATUS_CHIPS[displayStatus]} />
+          <View style={isNarrow && styles.narrowStatus}>
+            <StatusChip {...STATUS_CHIPS[displayStatus]} />
+          </View>
         </View>
         <MetricGrid
           definitions={hasCostPerConversion ? [...ROW_METRICS, METRICS.costPerConversion] : ROW_METRICS}
@@ -76,6 +81,9 @@ export function CampaignListSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.md, gap: SPACING.sm },
   heading: { paddingRight: SWITCH_COLUMN_WIDTH, gap: SPACING.xs },
+  // The status takes the line beside the switch, which leaves the name the full width.
+  narrowHeading: { flexDirection: 'column-reverse' },
+  narrowStatus: { minHeight: SIZE.touchTarget, justifyContent: 'center', paddingRight: SWITCH_COLUMN_WIDTH },
   switch: { position: 'absolute', top: SPACING.md, right: CARD_PADDING },
   skeletonList: { gap: CARD_GAP },
   skeletonName: { marginVertical: 3 },

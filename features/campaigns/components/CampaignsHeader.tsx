@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
-import { HeaderBar, TitleHeader } from '@/components/screen/headers';
+import { AccountTitleHeader } from '@/components/screen/AccountTitleHeader';
+import { HeaderBar } from '@/components/screen/headers';
 import { SearchField } from '@/components/SearchField';
 import { TextLink } from '@/components/TextLink';
 import { SPACING } from '@/constants/spacing';
@@ -31,7 +32,7 @@ export function CampaignsHeader({ searchText, onChangeSearchText, canShare }: Ca
   if (searchText === null) {
     const searchButton = <IconButton icon="search" label="Search" onPress={() => onChangeSearchText('')} />;
     return (
-      <TitleHeader
+      <AccountTitleHeader
         title="Campaigns"
         actions={
           <>

@@ -16,6 +16,7 @@ import { getRowMetrics } from '../core/metricText';
 import { useFilteredCampaigns } from '../hooks/useFilteredCampaigns';
 import { useLastLoadedValue } from '../hooks/useLastLoadedValue';
 import { useRangeMetrics } from '../hooks/useRangeMetrics';
+import { AccountHoldCard } from './AccountHoldCard';
 import { CampaignListControls } from './CampaignListControls';
 import { CampaignListFooter } from './CampaignListFooter';
 import { CampaignListSkeleton, CampaignRow } from './CampaignRow';
@@ -63,6 +64,7 @@ export function CampaignsScreen(): ReactElement {
       }
       listHeader={
         <>
+          <AccountHoldCard />
           {hasControls && <RangeControl figures={metrics} />}
           {hasControls && <CampaignListControls counts={loaded && countByFilter(searchResults)} />}
           {campaigns.length > 0 && <CardLoadFailure loadable={metrics} subject="the figures" />}

@@ -2,6 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
+import { PageTitle } from '@/components/PageTitle';
+import { RowGroupSkeleton } from '@/components/RowGroupSkeleton';
 import { DetailHeader } from '@/components/screen/headers';
 import { ListScreen } from '@/components/screen/ListScreen';
 import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
@@ -19,9 +21,7 @@ import { usePreviousScreen } from '../hooks/usePreviousScreen';
 import { CommunityRow } from './CommunityRow';
 import { EntityLoader } from './EntityLoader';
 import { ScreenLoadFailure } from './queryFailures';
-import { PageTitle } from './PageTitle';
 import { RangeControl } from './RangeControl';
-import { RowGroupSkeleton } from './RowGroupSkeleton';
 
 function CommunityList({ entity }: { entity: BudgetHolder }): ReactElement {
   const [range] = usePreference('lastRange');
@@ -54,7 +54,9 @@ function CommunityList({ entity }: { entity: BudgetHolder }): ReactElement {
       )}
       placeholder={
         <>
-          {communities.status === 'loading' && <RowGroupSkeleton label="Loading communities" rowCount={5} />}
+          {communities.status === 'loading' && (
+            <RowGroupSkeleton label="Loading communities" rowCount={5} hasTiles={false} />
+          )}
           <ScreenLoadFailure loadable={communities} subject="communities" />
           {communities.status === 'ready' && (
             <EmptyState

@@ -7,16 +7,15 @@ import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
-import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { StatusSwitch } from '@/features/editing';
 import { useAccountSummary } from '@/hooks/useAccountSummary';
 import type { EntityDetail } from '@/hooks/useEntity';
+import { useRedditAdsAction } from '@/hooks/useRedditAdsAction';
 
 import type { DeliveryProblem } from '../core/deliveryProblems';
 import { listDeliveryProblems } from '../core/deliveryProblems';
 import { joinDetails, STATUS_CHIPS } from '../core/entityText';
-import { useRedditAdsAction } from '../hooks/useRedditAdsAction';
 
 const PROBLEM_STYLES: Record<DeliveryProblem['kind'], { tone: Tone; icon: IconName }> = {
   rejection: { tone: 'danger', icon: 'slash' },
@@ -45,7 +44,7 @@ export function EntityHeading({ detail, facts }: EntityHeadingProps): ReactEleme
   const title = (
     <Text
       role="heading"
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+
       variant={isLongName ? 'sheetTitle' : 'screenTitle'}
       style={isLongName && styles.longTitle}
     >

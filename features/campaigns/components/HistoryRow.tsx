@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { ListSectionLabel } from '@/components/ListSectionLabel';
 import { RowGroupItem } from '@/components/RowGroup';
-import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/constants/colors';
-import { SPACING } from '@/constants/spacing';
 import type { EntityRef } from '@/core/entities';
 import { getEntityHref } from '@/core/routes';
 import { getEntityKey } from '@/core/structure';
@@ -28,11 +27,16 @@ const CHANGE_TILES: Record<ChangeDescription['kind'], { icon: IconName; tone: To
 
 interface HistoryRowProps {
   item: HistoryItem;
+  isFirst: boolean;
   /** The entity whose history is on display. Its own entries do not link back to it. */
   subject: EntityRef | null;
 }
 
-export function HistoryRow({ item: { entry, heading, isLastOfDate }, subject }: HistoryRowProps): ReactElement {
+export function HistoryRow({
+  item: { entry, heading, isLastOfDate },
+  isFirst,
+  subject,
+}: HistoryRowProps): ReactElement {
   const formatters = useFormatters();
   const { entity } = entry;
   const { kind, title, values } = describeChange(entry, formatters);
@@ -41,7 +45,7 @@ export function HistoryRow({ item: { entry, heading, isLastOfDate }, subject }: 
 
   return (
     <>
-      {heading !== null && <SectionLabel style={styles.heading}>{heading}</SectionLabel>}
+      {heading !== null && <ListSectionLabel label={heading} isFirst={isFirst} />}
       <RowGroupItem isFirst={heading !== null} isLast={isLastOfDate}>
         <ListRow
           {...CHANGE_TILES[kind]}
@@ -65,6 +69,5 @@ export function HistoryRow({ item: { entry, heading, isLastOfDate }, subject }: 
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: SPACING.lg, marginBottom: SPACING.sm },
   change: { marginBottom: 2 },
 });

@@ -2,6 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
+import { PageTitle } from '@/components/PageTitle';
+import { RowGroupSkeleton } from '@/components/RowGroupSkeleton';
 import { DetailHeader } from '@/components/screen/headers';
 import { ListScreen } from '@/components/screen/ListScreen';
 import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
@@ -20,8 +22,6 @@ import { EntityLoader } from './EntityLoader';
 import { HistoryRow } from './HistoryRow';
 import { IncompleteListNotice } from './IncompleteListNotice';
 import { ScreenLoadFailure } from './queryFailures';
-import { PageTitle } from './PageTitle';
-import { RowGroupSkeleton } from './RowGroupSkeleton';
 
 /** Without an `entity`, the history is the account's. */
 function HistoryList({ entity }: { entity?: Entity }): ReactElement {
@@ -47,10 +47,12 @@ function HistoryList({ entity }: { entity?: Entity }): ReactElement {
       data={listHistoryItems(list?.items ?? [], formatters)}
       keyExtractor={(_, index) => String(index)}
       getItemType={(item) => (item.heading === null ? 'entry' : 'entryWithHeading')}
-      renderItem={({ item }) => <HistoryRow item={item} subject={subject} />}
+      renderItem={({ item, index }) => <HistoryRow item={item} isFirst={index === 0} subject={subject} />}
       placeholder={
         <>
-          {history.status === 'loading' && <RowGroupSkeleton label="Loading change history" rowCount={5} />}
+          {history.status === 'loading' && (
+            <RowGroupSkeleton label="Loading change history" rowCount={5} hasSectionLabel />
+          )}
           <ScreenLoadFailure loadable={history} subject="the history" />
           {list?.unreadableCount === 0 && (
             <EmptyState

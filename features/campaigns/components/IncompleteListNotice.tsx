@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/Notice';
 import { useFormatters } from '@/hooks/useFormatters';
-
-import { useRedditAdsAction } from '../hooks/useRedditAdsAction';
+import { useRedditAdsAction } from '@/hooks/useRedditAdsAction';
 
 export function IncompleteListNotice({ unreadableCount }: { unreadableCount: number }): ReactElement | null {
   const { formatCountedNoun } = useFormatters();

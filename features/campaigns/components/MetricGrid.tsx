@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/spacing';
-import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
 import { MISSING_VALUE } from '@/core/numberFormat';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useWindowClass } from '@/hooks/useWindowClass';
 
 import type { MetricDefinition, RowMetrics } from '../core/metricText';
 
@@ -17,11 +17,11 @@ interface MetricGridProps {
 
 export function MetricGrid({ definitions, metrics }: MetricGridProps): ReactElement {
   const formatters = useFormatters();
-  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const { isNarrow } = useWindowClass();
 
   // A figure is never cut: a wide one takes space from the third column, and then wraps the row.
   function getCellStyle(index: number): ViewStyle {
-    if (hasLargeText) return styles.halfCell;
+    if (isNarrow) return styles.rowCell;
     return index % 3 === 2 ? styles.lastCell : styles.thirdCell;
   }
 
@@ -45,7 +45,14 @@ export function MetricGrid({ definitions, metrics }: MetricGridProps): ReactElem
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  halfCell: { minWidth: '47%', gap: 2 },
+  rowCell: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   thirdCell: { minWidth: '30%', gap: 2 },
   lastCell: { minWidth: '22%', gap: 2 },
   skeleton: { marginVertical: SPACING.xs },

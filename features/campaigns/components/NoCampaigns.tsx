@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import type { AccountStructure } from '@/core/entities';
+import { useRedditAdsAction } from '@/hooks/useRedditAdsAction';
 import { usePreference } from '@/hooks/useSession';
-
-import { useRedditAdsAction } from '../hooks/useRedditAdsAction';
 
 interface NoCampaignsProps {
   structure: AccountStructure;

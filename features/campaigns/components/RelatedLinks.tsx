@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ChangeHistoryRow } from '@/components/ChangeHistoryRow';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { getEntityHref } from '@/core/routes';
@@ -31,7 +32,7 @@ export function RelatedLinks({ detail: { entity, ancestors } }: { detail: Entity
           onPress={() => router.navigate({ pathname: '/communities', params })}
         />
       )}
-      <ListRow icon="clock" title="Change history" onPress={() => router.navigate({ pathname: '/history', params })} />
+      <ChangeHistoryRow subject={entity} />
     </RowGroup>
   );
 }

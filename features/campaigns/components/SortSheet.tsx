@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
-import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { RadioMark } from '@/components/RadioMark';
 import { RowGroup } from '@/components/RowGroup';
 import { useHaptics } from '@/hooks/useHaptics';
 import { usePreference } from '@/hooks/useSession';
@@ -40,7 +40,7 @@ export function SortSheet(): ReactElement {
               aria-checked={value === sortOrder}
               title={title}
               subtitle={subtitle}
-              trailing={value === sortOrder && <Icon name="check" color="accentText" />}
+              trailing={<RadioMark isSelected={value === sortOrder} />}
               accessoryIcon={null}
               onPress={() => selectSortOrder(value)}
             />

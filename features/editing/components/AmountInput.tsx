@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, TextInput, type StyleProp, type ViewStyle } from
 
 import { Text } from '@/components/Text';
 import { RADIUS, SIZE, SPACING } from '@/constants/spacing';
-import { COMPACT_FONT_SCALE_LIMIT, TYPOGRAPHY } from '@/constants/typography';
+import { DEFAULT_FONT_SCALE_LIMIT, FONT_SCALE_LIMITS, TYPOGRAPHY } from '@/constants/typography';
 import { useSelectedAccount } from '@/contexts/SelectedAccountContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { getCurrencySymbol, getFractionDigitCount } from '@/core/currency';
@@ -30,7 +30,7 @@ export function AmountInput({ fieldState, isPrimary, onChangeText, style }: Amou
   const variant = isPrimary ? 'detailAmount' : 'metric';
   // A line height shifts the text of an iOS input off its centre.
   const { lineHeight: _lineHeight, ...typography } = TYPOGRAPHY[variant];
-  const fontScaleLimit = isPrimary ? COMPACT_FONT_SCALE_LIMIT : 2;
+  const fontScaleLimit = FONT_SCALE_LIMITS[variant] ?? DEFAULT_FONT_SCALE_LIMIT;
   const validBorderColor = isFocused ? colors.control : colors.fieldBorder;
   const isBlankCap = field === 'spendCapMicro' && text === '';
 
@@ -49,13 +49,7 @@ export function AmountInput({ fieldState, isPrimary, onChangeText, style }: Amou
       ]}
     >
       {!isBlankCap && (
-        <Text
-          aria-hidden
-          variant={variant}
-          color="textTertiary"
-          maxFontSizeMultiplier={fontScaleLimit}
-          style={styles.symbol}
-        >
+        <Text aria-hidden variant={variant} color="textTertiary" style={styles.symbol}>
           {symbol.text}
         </Text>
       )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { Text } from '@/components/Text';
 import { useSelectedAccount } from '@/contexts/SelectedAccountContext';
 import type { BudgetHolder } from '@/core/entities';
@@ -13,7 +14,6 @@ import { useHolderSpend } from '../hooks/useHolderSpend';
 import { AmountForm } from './AmountForm';
 import { QUESTION_TEXTS, QuestionActions, QuestionDetails } from './EditQuestion';
 import { EntitySheet, type LoadedSheetProps, type SheetControls } from './EntitySheet';
-import { OfflineNotice } from './OfflineNotice';
 
 const TITLE = 'Edit';
 
@@ -37,7 +37,7 @@ function HolderEditor({ holder, isOpen, onClose }: SheetControls & { holder: Bud
         )
       }
     >
-      <OfflineNotice />
+      <OfflineNotice message="Go online to make this change." />
       {!question && holder.type === 'campaign' && hasBudget(holder) && (
         <Text variant="secondary" color="textSecondary">
           Its ad groups share this budget.

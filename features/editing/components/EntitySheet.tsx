@@ -3,8 +3,8 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
-import { EmptyState } from '@/components/EmptyState';
 import { hasLoadFailed, LoadFailure } from '@/components/LoadFailure';
+import { NotFoundState } from '@/components/NotFoundState';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { CARD_GAP, RADIUS, SIZE } from '@/constants/spacing';
 import type { EntityRef } from '@/core/entities';
@@ -27,16 +27,6 @@ interface EntitySheetProps {
   /** The title until the entity has loaded. */
   title: string;
   LoadedSheet: ComponentType<LoadedSheetProps>;
-}
-
-function NotFoundState(): ReactElement {
-  return (
-    <EmptyState
-      icon="compass"
-      title="We couldn’t find that"
-      message="It may have been archived or deleted, or it belongs to another ad account."
-    />
-  );
 }
 
 function EntityLoader(props: EntitySheetProps & SheetControls & { entityRef: EntityRef }): ReactElement {

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
 import { Notice } from '@/components/Notice';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { Text } from '@/components/Text';
 import { useSelectedAccount } from '@/contexts/SelectedAccountContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -14,7 +15,6 @@ import { useIsOffline } from '@/hooks/useSession';
 import { describeDeliveryBlocker, listBudgetRows } from '../core/turnOnSummary';
 import { useEntityWrite } from '../hooks/useEntityWrite';
 import { EntitySheet, type LoadedSheetProps } from './EntitySheet';
-import { OfflineNotice } from './OfflineNotice';
 import { SummaryTable } from './SummaryTable';
 
 const TITLE = 'Turn on';
@@ -63,7 +63,7 @@ function TurnOnConfirmation({ detail, isOpen, onClose }: LoadedSheetProps): Reac
       <Text role="heading" variant="sheetTitle">
         {`This will start spending.\nTurn on ${entity.name}?`}
       </Text>
-      <OfflineNotice />
+      <OfflineNotice message="Go online to make this change." />
       {blocker && <Notice tone="warning" icon="pause-circle" title="It won’t run yet" message={blocker} />}
       <SummaryTable rows={[{ label: 'Account', value: account.name }, ...listBudgetRows(detail, nowMs, formatters)]} />
     </BottomSheet>

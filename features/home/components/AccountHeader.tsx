@@ -19,14 +19,15 @@ export function AccountHeader({ actions }: { actions: ReactNode }): ReactElement
   const isPro = useIsPro();
   const directory = useLoadable(createDirectoryQuery(useRuntime()));
   const businesses = directory.status === 'ready' ? directory.value.businesses : [];
-  const businessName = businesses.find(({ id }) => id === account.businessId)?.name ?? 'Reddit Ads';
+  const business = businesses.find(({ id }) => id === account.businessId);
+  const businessName = business && business.name !== account.name ? business.name : 'Reddit Ads';
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT };
 
   return (
     <HeaderBar actions={actions}>
       <Pressable
         aria-label={`${account.name}, ${businessName}, ${isPro ? 'switch account' : 'view account'}`}
-        onPress={() => router.push('/accounts')}
+        onPress={() => router.navigate('/accounts')}
         style={styles.button}
       >
         <View style={styles.nameRow}>

@@ -12,6 +12,7 @@ import { mapLoadable, type Loadable } from '@/core/loadable';
 import { sumMetrics } from '@/core/metrics';
 import type { DailyPoint } from '@/core/trend';
 import { Statistic } from '@/features/home/components/Statistic';
+import { useAccountHold } from '@/hooks/useAccountHold';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStructure } from '@/hooks/useStructure';
 
@@ -20,6 +21,7 @@ const MIN_TILE_WIDTH = 120;
 export function ActivityTiles({ dailyTotals }: { dailyTotals: Loadable<DailyPoint[]> }): ReactElement {
   const formatters = useFormatters();
   const structure = useStructure();
+  const runningLabel = useAccountHold() ? 'On hold' : 'Running';
   const { fontScale } = useWindowDimensions();
   const tileStyle = { flexGrow: 1, flexBasis: MIN_TILE_WIDTH * fontScale };
 
@@ -42,7 +44,7 @@ export function ActivityTiles({ dailyTotals }: { dailyTotals: Loadable<DailyPoin
       </View>
       <Pressable onPress={() => router.navigate('/campaigns')} style={tileStyle}>
         <Card style={styles.tile}>
-          <Statistic label={isPartial ? 'Running, at least' : 'Running'} figure={running} />
+          <Statistic label={isPartial ? `${runningLabel}, at least` : runningLabel} figure={running} />
           <View style={styles.chevron}>
             <Icon name="chevron-right" color="textTertiary" />
           </View>

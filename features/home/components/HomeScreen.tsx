@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ChangeHistoryRow } from '@/components/ChangeHistoryRow';
 import { IconButton } from '@/components/IconButton';
 import { hasLoadFailed, LoadFailure, LoadFailureNotice } from '@/components/LoadFailure';
+import { RowGroup } from '@/components/RowGroup';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
-import { TextLink } from '@/components/TextLink';
 import { useSelectedAccount } from '@/contexts/SelectedAccountContext';
 import { useRuntime } from '@/contexts/ServicesContext';
 import { AccountHeader } from '@/features/home/components/AccountHeader';
@@ -31,7 +31,7 @@ export function HomeScreen(): ReactElement {
     <IconButton
       icon="share"
       label="Share summary"
-      color="textTertiary"
+      size={20}
       isDisabled={dailyTotals.status !== 'ready'}
       onPress={shareSummary}
     />
@@ -61,12 +61,9 @@ export function HomeScreen(): ReactElement {
 
           {dailyTotals.status === 'loading' && <PacingCardSkeleton />}
           {dailyTotals.status === 'ready' && <PacingCard dailyTotals={dailyTotals} />}
-          <TextLink
-            label="Change history"
-            icon="chevron-right"
-            color="textSecondary"
-            onPress={() => router.push('/history')}
-          />
+          <RowGroup>
+            <ChangeHistoryRow />
+          </RowGroup>
         </>
       )}
     </ScrollScreen>

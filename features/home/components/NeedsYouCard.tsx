@@ -78,8 +78,10 @@ const styles = StyleSheet.create({
   heading: {
     minHeight: SIZE.touchTarget + SPACING.xs,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     paddingHorizontal: CARD_PADDING,
     paddingVertical: SPACING.sm,
   },

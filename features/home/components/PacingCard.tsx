@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Skeleton } from '@/components/Skeleton';
 import { SPACING } from '@/constants/spacing';
-import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
 import { mapLoadable, type Loaded } from '@/core/loadable';
 import { getMonthPacing } from '@/core/pacing';
 import type { DailyPoint } from '@/core/trend';
 import { Statistic } from '@/features/home/components/Statistic';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useWindowClass } from '@/hooks/useWindowClass';
 
 export function PacingCard({ dailyTotals }: { dailyTotals: Loaded<DailyPoint[]> }): ReactElement {
   const formatters = useFormatters();
-  // With large text the projection wraps onto its own line, at the left.
-  const { fontScale } = useWindowDimensions();
+
+  const { isNarrow } = useWindowClass();
   const { value: days, accountDate, isOutdated } = dailyTotals;
   const { monthToDateMicro, projectedMicro } = getMonthPacing(days, accountDate);
   const period = isOutdated ? `up to ${formatters.formatAccountDate(accountDate)}` : 'so far';
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.stackedCard]}>
       <Statistic
         label={`${formatters.formatMonthName(accountDate)} ${period}`}
         figure={mapLoadable(dailyTotals, () => ({ text: formatters.formatWholeMoney(monthToDateMicro) }))}
@@ -30,7 +30,7 @@ export function PacingCard({ dailyTotals }: { dailyTotals: Loaded<DailyPoint[]> 
           label="On pace for"
           figure={mapLoadable(dailyTotals, () => ({ text: formatters.formatWholeMoney(projectedMicro) }))}
           color="textTertiary"
-          align={fontScale > COMPACT_FONT_SCALE_LIMIT ? undefined : 'right'}
+          align={isNarrow ? undefined : 'right'}
         />
       )}
     </Card>
@@ -54,4 +54,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  stackedCard: { flexDirection: 'column', flexWrap: 'nowrap' },
 });

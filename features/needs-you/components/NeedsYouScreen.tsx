@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TitleHeader } from '@/components/screen/headers';
+import { AccountTitleHeader } from '@/components/screen/AccountTitleHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SCREEN_MARGIN, SPACING } from '@/constants/spacing';
 import { useRuntime } from '@/contexts/ServicesContext';
@@ -30,7 +30,7 @@ export function NeedsYouScreen(): ReactElement {
 
   const header = (
     <>
-      <TitleHeader title="Needs You" />
+      <AccountTitleHeader title="Needs You" />
       {canShowAll && (
         <View style={styles.scope}>
           <SegmentedControl
@@ -54,5 +54,5 @@ export function NeedsYouScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scope: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xs },
+  scope: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
 });

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { PageTitle } from '@/components/PageTitle';
 import { RowGroup } from '@/components/RowGroup';
 import { DetailHeader } from '@/components/screen/headers';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { SectionLabel } from '@/components/SectionLabel';
-import { Text } from '@/components/Text';
 import { useServices } from '@/contexts/ServicesContext';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 
@@ -74,9 +74,7 @@ export function PrivacyScreen(): ReactElement {
   const openUrl = useOpenUrl();
   return (
     <ScrollScreen header={<DetailHeader backLabel="Settings" />}>
-      <Text role="heading" variant="screenTitle">
-        How your data is handled
-      </Text>
+      <PageTitle title="How your data is handled" />
       <FactSection label="Stays on your phone" facts={PHONE_FACTS} />
       <FactSection label="Reaches us" facts={SERVER_FACTS} />
       <FactSection label="Removing it" facts={REMOVAL_FACTS} />

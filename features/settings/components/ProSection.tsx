@@ -44,21 +44,21 @@ export function ProSection(): ReactElement {
         title="Alerts"
         subtitle={isPro ? `${enabledCount} of ${kindCount} on` : 'Included in Pro'}
         accessoryIcon={accessoryIcon}
-        onPress={() => router.push(isPro ? '/alerts' : '/paywall')}
+        onPress={() => router.navigate(isPro ? '/alerts' : '/paywall')}
       />
       <ListRow
         icon="grid"
         title="Widgets"
         subtitle={isPro ? 'Spend and problems at a glance' : 'Included in Pro'}
         accessoryIcon={accessoryIcon}
-        onPress={() => router.push(isPro ? '/widgets' : '/paywall')}
+        onPress={() => router.navigate(isPro ? '/widgets' : '/paywall')}
       />
       {!isPro && (
         <ListRow
           icon="zap"
           title="Get Pacelight Pro"
           subtitle="Pause, edit budgets and more"
-          onPress={() => router.push('/paywall')}
+          onPress={() => router.navigate('/paywall')}
         />
       )}
       {hasSubscription && <ManageSubscriptionRow />}

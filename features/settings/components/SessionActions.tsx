@@ -32,7 +32,12 @@ export function SessionActions(): ReactElement {
         accessoryIcon={null}
         onPress={() => disconnectLogin(runtime)}
       />
-      <ListRow icon="trash-2" tone="neutral" title="Delete account" onPress={() => router.push('/delete-account')} />
+      <ListRow
+        icon="trash-2"
+        tone="neutral"
+        title="Delete account"
+        onPress={() => router.navigate('/delete-account')}
+      />
     </RowGroup>
   );
 }

@@ -34,7 +34,7 @@ export function SettingsScreen(): ReactElement {
             <Switch label="Send crash reports" value={areCrashReportsEnabled} onValueChange={setCrashReportsEnabled} />
           }
         />
-        <ListRow icon="shield" title="How your data is handled" onPress={() => router.push('/privacy')} />
+        <ListRow icon="shield" title="How your data is handled" onPress={() => router.navigate('/privacy')} />
       </RowGroup>
       <SessionActions />
       <Text variant="caption" color="textSecondary" align="center">

@@ -68,7 +68,7 @@ function MessageColumn({ message }: { message: WidgetItem }): ReactElement {
   return (
     <View style={styles.column}>
       <Icon {...WIDGET_ICONS[message.icon]} size={20} />
-      <PreviewText variant="bodyStrong" color="textOnInverse" style={styles.bottomAligned}>
+      <PreviewText variant="bodyStrong" color="textOnInverse" numberOfLines={2} style={styles.bottomAligned}>
         {message.title}
       </PreviewText>
       <PreviewText variant="secondary" numberOfLines={2}>

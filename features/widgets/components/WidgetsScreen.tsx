@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { PageTitle } from '@/components/PageTitle';
 import { DetailHeader } from '@/components/screen/headers';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -28,9 +29,9 @@ const HOME_INSTRUCTIONS = IS_ANDROID
   : 'Touch and hold your home screen, tap Edit or +, and add Pacelight. Needs iOS\u00a017 or later.';
 const LOCK_INSTRUCTIONS = 'Touch and hold your lock screen, tap Customize, tap the widget area, and choose Pacelight.';
 
-function Instructions({ text }: { text: string }): ReactElement {
+function Instructions({ text, style }: { text: string; style?: StyleProp<ViewStyle> }): ReactElement {
   return (
-    <Card style={styles.instructions}>
+    <Card style={[styles.instructions, style]}>
       <Text variant="rowTitle">How to add one</Text>
       <Text variant="secondary" color="textSecondary">
         {text}
@@ -53,9 +54,10 @@ function WidgetPreviews({ snapshot }: { snapshot: WidgetSnapshot }): ReactElemen
       <HomeWidgetPreview {...content} size="medium" />
       <View style={styles.wrappingRow}>
         <HomeWidgetPreview {...content} size="small" />
-        <View style={{ flexGrow: 1, flexBasis: MIN_INSTRUCTIONS_WIDTH * fontScale }}>
-          <Instructions text={HOME_INSTRUCTIONS} />
-        </View>
+        <Instructions
+          text={HOME_INSTRUCTIONS}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_INSTRUCTIONS_WIDTH * fontScale }}
+        />
       </View>
       {!IS_ANDROID && (
         <>
@@ -76,14 +78,11 @@ export function WidgetsScreen(): ReactElement {
 
   return (
     <ScrollScreen header={<DetailHeader backLabel="Settings" />} {...dataStatus}>
-      <Text role="heading" variant="screenTitle">
-        Widgets
-      </Text>
-      <Text color="textSecondary">
-        Today’s spend and what needs you, for the account you have open. They update when you open Pacelight and after
-        each background check.
-      </Text>
-      {!isPro && <Button label="Get widgets with Pro" icon="lock" onPress={() => router.push('/paywall')} />}
+      <PageTitle
+        title="Widgets"
+        subtitle="They show the account you have open, and update when you open Pacelight and after each background check."
+      />
+      {!isPro && <Button label="Get widgets with Pro" icon="lock" onPress={() => router.navigate('/paywall')} />}
       {snapshot ? (
         <WidgetPreviews snapshot={snapshot} />
       ) : (
@@ -99,5 +98,5 @@ export function WidgetsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-  instructions: { flexGrow: 1, gap: SPACING.xs },
+  instructions: { gap: SPACING.xs },
 });

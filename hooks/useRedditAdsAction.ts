@@ -2,7 +2,7 @@ import type { IconName } from '@/components/Icon';
 import { useServices } from '@/contexts/ServicesContext';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 
-/** Returns the `Notice` action that opens the Reddit Ads dashboard. */
+/** Returns the props of the link or button that opens the Reddit Ads dashboard. */
 export function useRedditAdsAction(): { label: string; icon: IconName; onPress: () => void } {
   const { dashboardUrl } = useServices().settings;
   const openUrl = useOpenUrl();
