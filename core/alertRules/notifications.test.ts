@@ -7,14 +7,14 @@ function buildStop(name, cause = { type: 'notDelivering' }) {
   return { kind: 'STOPPED_DELIVERING', entity: buildCampaign({ id: name, name }), cause };
 }
 
-const notify = (alerts) => createNotifications(buildCheckedAccount(), alerts, 'en-US');
+const buildNotifications = (alerts) => createNotifications(buildCheckedAccount(), alerts, 'en-US');
 
 test('keeps three alerts separate', () => {
-  expect(notify(['A', 'B', 'C'].map((name) => buildStop(name)))).toHaveLength(3);
+  expect(buildNotifications(['A', 'B', 'C'].map((name) => buildStop(name)))).toHaveLength(3);
 });
 
 test('merges four alerts into a summary that opens the account', () => {
-  expect(notify(['A', 'B', 'C', 'D'].map((name) => buildStop(name)))).toMatchObject([
+  expect(buildNotifications(['A', 'B', 'C', 'D'].map((name) => buildStop(name)))).toMatchObject([
     {
       title: 'Shop has 4 new alerts',
       body: 'A stopped delivering\nB stopped delivering\nC stopped delivering\nand 1 more',
@@ -24,5 +24,5 @@ test('merges four alerts into a summary that opens the account', () => {
 });
 
 test('shortens a long name without splitting a surrogate pair', () => {
-  expect(notify([buildStop('😀'.repeat(120))])[0].title).toBe(`${'😀'.repeat(39)}… stopped delivering`);
+  expect(buildNotifications([buildStop('😀'.repeat(120))])[0].title).toBe(`${'😀'.repeat(39)}… stopped delivering`);
 });

@@ -14,7 +14,7 @@ const listWrites = ({ reddit }) =>
   reddit.requests.filter(({ method }) => method === 'PATCH').map(({ path, body }) => [path, body]);
 const PAUSE_WRITE = ['/ad_groups/cafe-g', { data: { configured_status: 'PAUSED' } }];
 
-function respond({ services: { alerts } }, action) {
+function respondToNotification({ services: { alerts } }, action) {
   return act(async () => alerts.respondToNotification(alerts.notifications[0], action));
 }
 
@@ -36,7 +36,7 @@ async function expectCafeAdGroupOpen(app) {
 
 test('a tap opens the entity in its own account, and writes nothing', async () => {
   const app = await renderCheckedApp({ login, initialUrl: '/campaign/shop-c' });
-  await respond(app, 'open');
+  await respondToNotification(app, 'open');
   await expectCafeAdGroupOpen(app);
   expect(listWrites(app)).toEqual([]);
 });
@@ -44,7 +44,7 @@ test('a tap opens the entity in its own account, and writes nothing', async () =
 test('Back from the opened entity skips the screens of the previous account', async () => {
   const app = await renderCheckedApp({ login });
   await app.navigateTo('/campaign/shop-c');
-  await respond(app, 'open');
+  await respondToNotification(app, 'open');
   await expectCafeAdGroupOpen(app);
   await app.goBack();
   expect(app.getPathname()).toBe('/');
@@ -57,7 +57,7 @@ test('a tap opens the entity from a cold start', async () => {
 test('a summary opens its account’s Needs You', async () => {
   const adGroups = ['A', 'B', 'C', 'D'].map((name) => ({ name, goal_value: 100e6, ...NEARLY_SPENT }));
   const app = await renderCheckedApp({ login: buildLogin({}, { campaign: { adGroups } }) });
-  await respond(app, 'open');
+  await respondToNotification(app, 'open');
   await waitFor(() => expect(app.getPathname()).toBe('/needs-you'));
   expect(app.runtime.store.getState().selectedAccount.id).toBe('cafe');
 });
@@ -70,14 +70,14 @@ test('Pause from a cold start pauses the entity', async () => {
 
 test('a Pause response that is delivered again does not pause again', async () => {
   const app = await renderCheckedApp({ login });
-  await respond(app, 'pause');
+  await respondToNotification(app, 'pause');
   await screen.findByText(/Cafe fans.*paused|Paused.*Cafe fans/);
   app.reddit.changeEntity('cafe-g', { configured_status: 'ACTIVE' });
 
   const restarted = await app.restart();
   app.reddit.clearRequests();
-  await respond(restarted, 'pause');
-  await respond(restarted, 'open');
+  await respondToNotification(restarted, 'pause');
+  await respondToNotification(restarted, 'open');
   await expectCafeAdGroupOpen(restarted);
   expect(app.reddit.requests.map(({ path }) => path)).not.toContain('/ad_groups/cafe-g');
 });
@@ -85,7 +85,7 @@ test('a Pause response that is delivered again does not pause again', async () =
 test('Pause waits for the app to reach the foreground', async () => {
   const app = await renderCheckedApp({ login });
   await act(async () => app.services.appLifecycle.setInForeground(false));
-  await respond(app, 'pause');
+  await respondToNotification(app, 'pause');
   await expectCafeAdGroupOpen(app);
   expect(listWrites(app)).toEqual([]);
   await act(async () => app.services.appLifecycle.setInForeground(true));
@@ -104,7 +104,7 @@ describe('Pause sends nothing', () => {
   test('for a notification older than a day', async () => {
     const app = await renderCheckedApp({ login });
     app.services.clock.advanceTime(DAY_MS + 1);
-    await respond(app, 'pause');
+    await respondToNotification(app, 'pause');
     await screen.findByText(NOT_PAUSED_TEXT);
     expect(listWrites(app)).toEqual([]);
   });
@@ -112,7 +112,7 @@ describe('Pause sends nothing', () => {
   test('when the user leaves the app before it is sent', async () => {
     const app = await renderCheckedApp({ login });
     const fault = app.reddit.addFault({ method: 'GET', path: '/ad_groups/cafe-g', type: 'hold' });
-    await respond(app, 'pause');
+    await respondToNotification(app, 'pause');
     await act(() => fault.matched);
     await act(async () => app.services.appLifecycle.setInForeground(false));
     await act(async () => app.services.appLifecycle.setInForeground(true));
@@ -124,7 +124,7 @@ describe('Pause sends nothing', () => {
   test('offline, and says so', async () => {
     const app = await renderCheckedApp({ login });
     await act(async () => app.setOffline(true));
-    await respond(app, 'pause');
+    await respondToNotification(app, 'pause');
     await screen.findByText(/^Nothing was paused\. Couldn’t reach Reddit/);
     await act(async () => app.setOffline(false));
     expect(app.reddit.getEntity('cafe-g').configured_status).toBe('ACTIVE');
@@ -136,7 +136,7 @@ describe('Pause sends nothing', () => {
   ])('after Pro has ended, for %s, and opens the Paywall', async (_title, alertLogin) => {
     const app = await renderCheckedApp({ login: alertLogin });
     await act(async () => app.runtime.store.setState({ entitlement: FREE_ENTITLEMENT }));
-    await respond(app, 'pause');
+    await respondToNotification(app, 'pause');
     await waitFor(() => expect(app.getPathname()).toBe('/paywall'));
     expect(listWrites(app)).toEqual([]);
     expect(app.runtime.store.getState().selectedAccount.id).toBe('shop');

@@ -90,12 +90,12 @@ function launchServices(environment: Environment) {
   const runtime = getRuntime(services);
   const stopBackgroundWork = startBackgroundWork(services);
 
-  function terminate(): void {
+  function endLaunch(): void {
     stopBackgroundWork();
     runtime.store.getState().session?.abortController.abort();
     runtime.queryClient.clear();
   }
-  addTeardown(terminate);
+  addTeardown(endLaunch);
 
   return {
     ...servers,
@@ -109,7 +109,7 @@ function launchServices(environment: Environment) {
     },
     /** Ends this launch, and returns a new one on the same device and servers. Its session is not loaded yet. */
     relaunch() {
-      terminate();
+      endLaunch();
       return launchServices(environment);
     },
   };
