@@ -159,3 +159,13 @@ test.each([
 
   expect(app.getPathname()).toBe(pathname);
 });
+
+test('the Running tile replaces the Off filter with On', async () => {
+  const app = await renderHome();
+  await app.navigateTo('/campaigns');
+  await userEvent.press(await screen.findByRole('radio', { name: 'Off 0' }));
+  await app.navigateTo('/');
+  await userEvent.press(await screen.findByRole('button', { name: /^Running/ }));
+
+  expect(await screen.findByRole('radio', { name: 'On 1' })).toBeChecked();
+});

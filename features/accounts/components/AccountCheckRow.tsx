@@ -66,7 +66,7 @@ export function AccountCheckRow({ check, isSelected, onPress }: AccountCheckRowP
     <ListRow
       {...rowProps}
       aria-label={`${name}, ${spend} today, ${status}${problems}`}
-      subtitle={hasTrailingAmount ? status : `${spend} · ${status}`}
+      subtitle={hasTrailingAmount ? status : [spend, status].join(isNarrow ? '\n' : ' · ')}
       trailing={
         <>
           {needsYouItems.length > 0 && <CountBadge count={needsYouItems.length} />}

@@ -8,7 +8,7 @@ import { MINUTE_MS } from '@/core/dates';
 import type { AdAccount } from '@/core/entities';
 import { AccountCheckRow } from '@/features/accounts/components/AccountCheckRow';
 import { AccountList } from '@/features/accounts/components/AccountList';
-import { TotalsCard } from '@/features/accounts/components/TotalsCard';
+import { TotalsCard, TotalsCardSkeleton } from '@/features/accounts/components/TotalsCard';
 import { sortAccountsAsListed } from '@/features/accounts/core/accountEntries';
 import { useAccountChecks } from '@/hooks/useAccountChecks';
 import { useHaptics } from '@/hooks/useHaptics';
@@ -16,8 +16,6 @@ import { useLoadable } from '@/hooks/useLoadable';
 import { createDirectoryQuery } from '@/lib/queries/loginQueries';
 import { reportFailure } from '@/lib/runtime/runtime';
 import { selectAccount } from '@/lib/session/selectAccount';
-
-import { TotalsCardSkeleton } from './TotalsCard';
 
 const DIRECTORY_MAX_AGE_MS = 5 * MINUTE_MS;
 

@@ -49,7 +49,7 @@ export function TotalsCard({ checks, progress, dataStatus }: TotalsCardProps): R
             {spendMicro === null ? (
               <Skeleton isOnInverse width={96} height={20} />
             ) : (
-              <Text variant="statistic" color="textOnInverse">
+              <Text variant="statistic" color="textOnInverse" numberOfLines={1} adjustsFontSizeToFit>
                 {formatMoney(spendMicro, currency, locale)}
               </Text>
             )}
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingBottom: SPACING.md },
   amounts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
   // Two columns, so that the card keeps its height, and the rows their position, while the totals fill in.
-  amount: { minWidth: '45%', minHeight: 28, justifyContent: 'center' },
+  amount: { minWidth: '45%', maxWidth: '100%', minHeight: 28, justifyContent: 'center' },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.lg },
   linkSkeleton: { marginVertical: 7 },
   link: { flexShrink: 1, marginTop: -SPACING.sm, marginBottom: -SPACING.sm },

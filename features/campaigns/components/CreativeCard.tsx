@@ -7,6 +7,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/spacing';
 import type { Ad } from '@/core/entities';
+import { useWindowClass } from '@/hooks/useWindowClass';
 
 import { useCreative } from '../hooks/useCreative';
 import { AdThumbnail } from './AdThumbnail';
@@ -18,6 +19,7 @@ const LONG_HEADLINE_LENGTH = 80;
 
 export function CreativeCard({ ad }: { ad: Ad }): ReactElement | null {
   const creative = useCreative(ad);
+  const { isNarrow } = useWindowClass();
   if (ad.postId === null) return null;
   if (hasLoadFailed(creative)) {
     return <CardLoadFailure loadable={creative} subject="the headline and image" />;
@@ -25,7 +27,7 @@ export function CreativeCard({ ad }: { ad: Ad }): ReactElement | null {
   const hasThumbnail = creative.status === 'loading' || Boolean(creative.value?.thumbnail);
   const headline =
     creative.status === 'ready' ? (creative.value?.headline ?? 'Reddit has no headline for this ad.') : '';
-  const isStacked = headline.length > LONG_HEADLINE_LENGTH;
+  const isStacked = isNarrow || headline.length > LONG_HEADLINE_LENGTH;
   return (
     <Card style={isStacked ? styles.stackedCard : styles.card}>
       <View accessible style={styles.texts}>

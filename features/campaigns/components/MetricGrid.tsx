@@ -35,7 +35,9 @@ export function MetricGrid({ definitions, metrics }: MetricGridProps): ReactElem
           {metrics === 'loading' ? (
             <Skeleton width={56} height={14} style={styles.skeleton} />
           ) : (
-            <Text variant="metric">{metrics === 'unavailable' ? MISSING_VALUE : formatValue(metrics, formatters)}</Text>
+            <Text variant="metric" style={isNarrow && styles.rowValue}>
+              {metrics === 'unavailable' ? MISSING_VALUE : formatValue(metrics, formatters)}
+            </Text>
           )}
         </View>
       ))}
@@ -53,6 +55,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  rowValue: { marginLeft: 'auto' },
   thirdCell: { minWidth: '30%', gap: 2 },
   lastCell: { minWidth: '22%', gap: 2 },
   skeleton: { marginVertical: SPACING.xs },

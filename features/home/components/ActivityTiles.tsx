@@ -14,6 +14,7 @@ import type { DailyPoint } from '@/core/trend';
 import { Statistic } from '@/features/home/components/Statistic';
 import { useAccountHold } from '@/hooks/useAccountHold';
 import { useFormatters } from '@/hooks/useFormatters';
+import { usePreference } from '@/hooks/useSession';
 import { useStructure } from '@/hooks/useStructure';
 
 const MIN_TILE_WIDTH = 120;
@@ -22,6 +23,7 @@ export function ActivityTiles({ dailyTotals }: { dailyTotals: Loadable<DailyPoin
   const formatters = useFormatters();
   const structure = useStructure();
   const runningLabel = useAccountHold() ? 'On hold' : 'Running';
+  const [filter, setFilter] = usePreference('lastFilter');
   const { fontScale } = useWindowDimensions();
   const tileStyle = { flexGrow: 1, flexBasis: MIN_TILE_WIDTH * fontScale };
 
@@ -35,6 +37,12 @@ export function ActivityTiles({ dailyTotals }: { dailyTotals: Loadable<DailyPoin
     return { text: formatters.formatCount(runningCount), unit: runningCount === 1 ? 'campaign' : 'campaigns' };
   });
 
+  function openCampaigns(): void {
+    // The Off filter would hide the campaigns that the tile counts.
+    if (filter === 'OFF') setFilter('ON');
+    router.navigate('/campaigns');
+  }
+
   return (
     <View style={styles.tiles}>
       <View style={tileStyle}>
@@ -42,7 +50,7 @@ export function ActivityTiles({ dailyTotals }: { dailyTotals: Loadable<DailyPoin
           <Statistic label={`Clicks ${dayPhrase}`} figure={clicks} />
         </Card>
       </View>
-      <Pressable onPress={() => router.navigate('/campaigns')} style={tileStyle}>
+      <Pressable onPress={openCampaigns} style={tileStyle}>
         <Card style={styles.tile}>
           <Statistic label={isPartial ? `${runningLabel}, at least` : runningLabel} figure={running} />
           <View style={styles.chevron}>
