@@ -1,3 +1,5 @@
+import type { QueryKey } from '@tanstack/react-query';
+
 import type { AccountSummary } from '@/core/accountSummary';
 import { summarizeAccount } from '@/core/accountSummary';
 import { getAccountDate } from '@/core/dates';
@@ -33,12 +35,16 @@ export function readAccountSummary(runtime: Runtime, account: AdAccount): Loadab
   });
 }
 
-/** Calls `listener` when a query of an account settles, or when the account's pending changes differ. */
+function isSummarySource([, , name, range]: QueryKey): boolean {
+  return name === 'structure' || name === 'funding' || (name === 'rangeMetrics' && range === 'TODAY');
+}
+
+/** Calls `listener` when a query that an account's summary reads settles, or when its pending changes differ. */
 export function subscribeToAccountChanges(runtime: Runtime, listener: (accountId: string) => void): Unsubscribe {
   const unsubscribeFromQueries = runtime.queryClient.getQueryCache().subscribe((event) => {
     const hasSettled = event.type === 'updated' && (event.action.type === 'success' || event.action.type === 'error');
     const accountId = getQueryAccountId(event.query.queryKey);
-    if (hasSettled && accountId !== null) listener(accountId);
+    if (hasSettled && accountId !== null && isSummarySource(event.query.queryKey)) listener(accountId);
   });
   const unsubscribeFromStore = runtime.store.subscribe((state, previousState) => {
     for (const [accountId, pendingChanges] of Object.entries(state.pendingChangesByAccountId)) {

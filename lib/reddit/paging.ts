@@ -51,10 +51,10 @@ async function fetchPage<Item>(
   const { items: records, nextUrl } = await sendRequest(request, envelopeSchema);
   const items: Item[] = [];
   for (const record of records) {
-    if (items.length > 0 && items.length % VALIDATION_BATCH_SIZE === 0) await yieldToEventLoop();
     const result = recordSchema.safeParse(record);
     if (!result.success) throw createEndpointError('badResponse', request.endpoint, 'returned an invalid record');
     items.push(result.data);
+    if (items.length % VALIDATION_BATCH_SIZE === 0) await yieldToEventLoop();
   }
   return { items, nextUrl };
 }
