@@ -37,11 +37,7 @@ function createWallClockFormatter(timeZone: string): Intl.DateTimeFormat {
   throw new RangeError(`timeZone must be supported by Intl, received ${timeZone}`, { cause: lastError });
 }
 
-/**
- * Returns a date whose UTC fields equal the wall clock of `timeZone` at `instant`, to the minute.
- * Format it with `timeZone: 'UTC'`.
- */
-export function getWallClockTime(instant: Date, timeZone: string): Date {
+function computeWallClockMs(instant: Date, timeZone: string): number {
   const formatter = wallClockFormatters.get(timeZone) ?? createWallClockFormatter(timeZone);
   wallClockFormatters.set(timeZone, formatter);
   const text = formatter.format(instant);
@@ -49,7 +45,23 @@ export function getWallClockTime(instant: Date, timeZone: string): Date {
   if (!match) throw new RangeError(`Intl output must have the form MM/DD/YYYY, hh:mm, received ${text}`);
   const [, month, day, year, hour, minute] = match;
   // The first hour of a day can be formatted as 24.
-  return new Date(Date.UTC(Number(year), Number(month) - 1, Number(day), Number(hour) % 24, Number(minute)));
+  return Date.UTC(Number(year), Number(month) - 1, Number(day), Number(hour) % 24, Number(minute));
+}
+
+/** On Hermes each `format` is a call into the platform, and every query asks for the current date at every render. */
+const wallClockMsByZoneAndMinute = new Map<string, number>();
+const MAX_CACHED_MINUTE_COUNT = 2000;
+
+/**
+ * Returns a date whose UTC fields equal the wall clock of `timeZone` at `instant`, to the minute.
+ * Format it with `timeZone: 'UTC'`.
+ */
+export function getWallClockTime(instant: Date, timeZone: string): Date {
+  const key = `${timeZone} ${Math.floor(instant.getTime() / MINUTE_MS)}`;
+  const wallClockMs = wallClockMsByZoneAndMinute.get(key) ?? computeWallClockMs(instant, timeZone);
+  if (wallClockMsByZoneAndMinute.size >= MAX_CACHED_MINUTE_COUNT) wallClockMsByZoneAndMinute.clear();
+  wallClockMsByZoneAndMinute.set(key, wallClockMs);
+  return new Date(wallClockMs);
 }
 
 function formatUtcDate(instant: Date): string {

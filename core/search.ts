@@ -28,6 +28,7 @@ function normalizeText(text: string): string {
 /** Returns the items whose name contains every word of `searchText`, ignoring case and accents. */
 export function searchByName<Item extends { name: string }>(items: readonly Item[], searchText: string): Item[] {
   const words = normalizeText(searchText).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return [...items];
   return items.filter((item) => {
     const name = normalizeText(item.name);
     return words.every((word) => name.includes(word));

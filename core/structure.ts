@@ -27,9 +27,9 @@ export function mapStructureEntities(structure: AccountStructure, mapEntity: Ent
 
 export function applyPendingStructureChanges(
   structure: AccountStructure,
-  pendingChanges?: PendingChanges,
+  pendingChanges: PendingChanges = {},
 ): AccountStructure {
-  if (!pendingChanges) return structure;
+  if (Object.keys(pendingChanges).length === 0) return structure;
   return mapStructureEntities(structure, (entity) => applyPendingChanges(entity, pendingChanges));
 }
 

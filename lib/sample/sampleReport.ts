@@ -6,36 +6,24 @@ import { REPORT_ROW_KEYS } from '@/lib/reddit/reportBreakdowns';
 import { listHourlyMetrics, type SampleDay } from './hourlyMetrics';
 import type { SampleAccount } from './sampleAccount';
 
-/** Day boundaries take several Intl calls each, which are slow on Hermes. */
-const daysByZoneAndDate = new Map<string, SampleDay>();
-
-function getSampleDay(date: string, timeZone: string): SampleDay {
-  const key = `${timeZone} ${date}`;
-  const day = daysByZoneAndDate.get(key) ?? {
-    startMs: getDayStartMs(date, timeZone),
-    endMs: getDayEndMs(date, timeZone),
-  };
-  daysByZoneAndDate.set(key, day);
-  return day;
-}
-
 function listHourlyRows(sample: SampleAccount, { window, entity }: ReportQuery, nowMs: number): ReportRow[] {
   const { timeZone } = sample.account;
   const today = getAccountDate(new Date(nowMs), timeZone);
   const ads = sample.ads.filter((ad) => !entity || [ad.campaignId, ad.adGroupId, ad.id].includes(entity.id));
   return listWindowDates(window)
     .filter((date) => date <= today)
-    .flatMap((date) =>
-      ads.flatMap((ad) =>
-        listHourlyMetrics(ad, getSampleDay(date, timeZone), sample.startedAtMs, nowMs).map((metrics) => ({
+    .flatMap((date) => {
+      const day: SampleDay = { startMs: getDayStartMs(date, timeZone), endMs: getDayEndMs(date, timeZone) };
+      return ads.flatMap((ad) =>
+        listHourlyMetrics(ad, day, sample.startedAtMs, nowMs).map((metrics) => ({
           ...metrics,
           date,
           campaignId: ad.campaignId,
           adGroupId: ad.adGroupId,
           adId: ad.id,
         })),
-      ),
-    );
+      );
+    });
 }
 
 export function createSampleReport(sample: SampleAccount, query: ReportQuery, nowMs: number): ReportRow[] {
