@@ -83,6 +83,15 @@ module.exports = defineConfig([
     },
   },
   {
+    files: [...LAYERS.flat(), 'modules'].map((directory) => `${directory}/**/*.{ts,tsx}`),
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { name: 'zod', message: 'Import zod/v3. Zod 4 adds 0.45 MB of bytecode that Metro cannot remove.' },
+      ],
+    },
+  },
+  {
     files: ['core/**'],
     ignores: TEST_FILES,
     rules: {

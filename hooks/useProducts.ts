@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useQuery } from '@tanstack/react-query';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { Services } from '@/core/services';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { NEARLY_SPENT_THRESHOLD_PCT } from '../budget';
 import type { AlertSettings } from '../services/alerts';
@@ -11,8 +11,8 @@ export const alertSettingsSchema = z.object({
   rejectedEnabled: z.boolean(),
   stoppedEnabled: z.boolean(),
   jumpEnabled: z.boolean(),
-  budgetThresholdPct: z.int().min(50).max(100),
-  jumpThresholdPct: z.int().min(10).max(500),
+  budgetThresholdPct: z.number().int().min(50).max(100),
+  jumpThresholdPct: z.number().int().min(10).max(500),
 }) satisfies z.ZodType<AlertSettings>;
 
 export const DEFAULT_ALERT_SETTINGS: AlertSettings = {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { NEARLY_SPENT_THRESHOLD_PCT } from '../budget';
 import { DAY_MS, HOUR_MS } from '../dates';

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { alertSettingsSchema, DEFAULT_ALERT_SETTINGS } from '@/core/alertRules/settings';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { rejectionBaselineSchema } from '@/core/alertRules/rejections';
 import { stopBaselineSchema } from '@/core/alertRules/stops';

@@ -2,7 +2,7 @@ import * as BackgroundTask from 'expo-background-task';
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseJson } from '@/core/parseJson';
 import type { Alerts, PermissionStatus } from '@/core/services/alerts';

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { FREE_ENTITLEMENT, type Entitlement } from '@/core/services/billing';
 import type { StoredValue } from '@/lib/database/storedValues';

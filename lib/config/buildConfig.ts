@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-const text = z.string('is missing').trim().min(1, 'is missing');
-const httpsUrl = text.pipe(z.url({ protocol: /^https$/, error: 'must be an https address' }));
+const text = z.string({ message: 'is missing' }).trim().min(1, 'is missing');
+const httpsUrl = text.pipe(z.string().regex(/^https:\/\/[^\s/]+\S*$/, 'must be an https address'));
 
 /** Each key is the camel case of its environment variable, without the `EXPO_PUBLIC_` prefix. */
 const buildConfigSchema = z.object({

@@ -1,6 +1,4 @@
-import type { ZodType } from 'zod';
-
-import { parseJson } from '@/core/parseJson';
+import { parseJson, type Schema } from '@/core/parseJson';
 import type { Database } from '@/core/services/platform';
 
 /** Describes one row of `stored_values`. Unlike a cache row, it is never pruned. */
@@ -8,7 +6,7 @@ export interface StoredValue<Value> {
   key: string;
   /** Disconnect deletes `login` values and keeps `device` values. */
   scope: 'device' | 'login';
-  schema: ZodType<Value>;
+  schema: Schema<Value>;
 }
 
 /** Returns null when the row is absent or unreadable. */

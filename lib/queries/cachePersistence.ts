@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { DAY_MS } from '@/core/dates';
 import type { Dated } from '@/core/loadable';
@@ -18,7 +18,7 @@ const cacheKeySchema = z.array(z.string());
 const cacheValueSchema = z.object({
   version: z.literal(CACHE_FORMAT_VERSION),
   value: z.unknown(),
-  accountDate: z.iso.date(),
+  accountDate: z.string().date(),
   fetchedAtMs: z.number(),
 });
 

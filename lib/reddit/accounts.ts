@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { AccountDirectory, FundingStatus, ReadOptions } from '@/core/adsApi';
 import { getAccountDate } from '@/core/dates';
@@ -33,7 +33,7 @@ const accountSchema = z.object({
 });
 
 /** Only the ids are validated here, so that an unreadable account in several lists is counted once. */
-const accountRecordSchema = z.looseObject({ id: idSchema, business_id: z.unknown().optional() });
+const accountRecordSchema = z.object({ id: idSchema, business_id: z.unknown() }).passthrough();
 type AccountRecord = z.infer<typeof accountRecordSchema>;
 
 const businessSchema = z

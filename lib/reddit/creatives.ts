@@ -1,7 +1,8 @@
-import { z, type ZodType } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ReadOptions } from '@/core/adsApi';
 import type { AdCreative } from '@/core/entities';
+import type { Schema } from '@/core/parseJson';
 import { hasErrorCode } from '@/core/requestError';
 
 import { ENDPOINTS } from './endpoints';
@@ -48,7 +49,7 @@ const legacyPostSchema = z
 async function fetchPost(
   sendRequest: SendRequest,
   request: RedditRequest,
-  postSchema: ZodType<AdCreative | null>,
+  postSchema: Schema<AdCreative | null>,
 ): Promise<AdCreative | null> {
   try {
     return (await sendRequest(request, z.object({ data: postSchema }))).data;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { EntityList, ReadOptions, WriteOptions } from '@/core/adsApi';
 import type { Ad, Entity, EntityChanges, EntityRef, EntityType } from '@/core/entities';

@@ -1,6 +1,7 @@
-import { z, type ZodType } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Ad, AdGroup, BidType, BudgetHolder, Campaign, Entity, EntityType } from '@/core/entities';
+import type { Schema } from '@/core/parseJson';
 
 import { getConfiguredStatus, getEffectiveStatus, getReviewStatus, isRemoved } from './entityStatus';
 import { idSchema, optionalInstantSchema, optionalTextSchema } from './fieldSchemas';
@@ -124,7 +125,7 @@ const adSchema = commonSchema
     };
   });
 
-export const ENTITY_SCHEMAS: { [Type in EntityType]: ZodType<EntityRecord<EntityOfType<Type>>> } = {
+export const ENTITY_SCHEMAS: { [Type in EntityType]: Schema<EntityRecord<EntityOfType<Type>>> } = {
   campaign: campaignSchema,
   adGroup: adGroupSchema,
   ad: adSchema,

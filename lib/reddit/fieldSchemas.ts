@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** A numeric id is invalid, because `JSON.parse` has already rounded one of 19 digits. */
 export const idSchema = z.string().min(1);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { EntityList, HistoryEntry, HistoryQuery, ReadOptions } from '@/core/adsApi';
 import type { EntityRef, EntityType } from '@/core/entities';

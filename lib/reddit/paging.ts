@@ -1,6 +1,7 @@
-import { z, type ZodType } from 'zod';
+import { z } from 'zod/v3';
 
 import type { EntityList } from '@/core/adsApi';
+import type { Schema } from '@/core/parseJson';
 
 import { createEndpointError } from './responseErrors';
 import type { RedditRequest, SendRequest } from './sendRequest';
@@ -17,12 +18,12 @@ interface Page<Item> {
 
 interface PageFormat<Item> {
   /** Leaves the records unvalidated. */
-  envelopeSchema: ZodType<Page<unknown>>;
-  recordSchema: ZodType<Item>;
+  envelopeSchema: Schema<Page<unknown>>;
+  recordSchema: Schema<Item>;
 }
 
 /** `dataSchema` converts the `data` of a page to its records. A record that fails `recordSchema` fails its page. */
-export function createPageFormat<Item>(dataSchema: ZodType<unknown[]>, recordSchema: ZodType<Item>): PageFormat<Item> {
+export function createPageFormat<Item>(dataSchema: Schema<unknown[]>, recordSchema: Schema<Item>): PageFormat<Item> {
   const envelopeSchema = z
     .object({ data: dataSchema, pagination: z.object({ next_url: z.string().nullish() }).nullish() })
     .transform(({ data, pagination }) => ({ items: data, nextUrl: pagination?.next_url || null }));
@@ -30,7 +31,7 @@ export function createPageFormat<Item>(dataSchema: ZodType<unknown[]>, recordSch
 }
 
 /** A record that fails `recordSchema` becomes null, so that it does not fail its page. */
-export function createListFormat<Item>(recordSchema: ZodType<Item>): PageFormat<Item | null> {
+export function createListFormat<Item>(recordSchema: Schema<Item>): PageFormat<Item | null> {
   return createPageFormat(z.array(z.unknown()), recordSchema.nullable().catch(null));
 }
 

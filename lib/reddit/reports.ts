@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { AdsApi, ReportBreakdown, ReportQuery, ReportRow } from '@/core/adsApi';
 import type { EntityType } from '@/core/entities';
@@ -38,7 +38,7 @@ const rowSchema = z
     campaign_id: keySchema,
     ad_group_id: keySchema,
     ad_id: keySchema,
-    date: z.iso.date().nullish(),
+    date: z.string().date().nullish(),
     hour: keySchema,
     community: keySchema,
   })

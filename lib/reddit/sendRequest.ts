@@ -1,7 +1,5 @@
-import type { ZodType } from 'zod';
-
 import type { AccessTokenProvider, ReadOptions } from '@/core/adsApi';
-import { parseJson } from '@/core/parseJson';
+import { parseJson, type Schema } from '@/core/parseJson';
 import type { AppSettings } from '@/core/services';
 import type { Clock } from '@/core/services/platform';
 
@@ -26,7 +24,7 @@ export interface RedditRequest extends RequestTarget, ReadOptions {
   isDeferrable?: boolean;
 }
 
-export type SendRequest = <Body>(request: RedditRequest, schema: ZodType<Body>) => Promise<Body>;
+export type SendRequest = <Body>(request: RedditRequest, schema: Schema<Body>) => Promise<Body>;
 
 interface RetryState {
   /** The token that the previous attempt sent, when its response was 401. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseJson } from '@/core/parseJson';
 import type { RedditTokens } from '@/core/services/backend';

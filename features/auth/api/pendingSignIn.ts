@@ -1,5 +1,5 @@
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseJson } from '@/core/parseJson';
 import type { Services } from '@/core/services';
