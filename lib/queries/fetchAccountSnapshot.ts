@@ -1,77 +1,62 @@
-import type { ReportBreakdown, ReportRow } from '@/core/adsApi';
-import { getDayStartMs, getTrailingWindow } from '@/core/dates';
+import type { FundingStatus } from '@/core/adsApi';
 import type { AdAccount } from '@/core/entities';
-import type { AccountMetrics } from '@/core/metrics';
-import { sumAccountMetrics } from '@/core/metrics';
 import type { AccountState } from '@/core/needsYou';
+import { shouldCheckFunding } from '@/core/needsYou';
 import { assertNotAborted } from '@/core/requestError';
 import type { Runtime } from '@/lib/runtime/runtime';
 import { requireSession } from '@/lib/runtime/runtime';
 
-import { fetchFundingStatusIfNeeded, storeTodayMetrics } from './backgroundReads';
-import type { DatedQuery, QuerySettings } from './createQuery';
-import { createQuery } from './createQuery';
-import { createStructureQuery } from './entityQueries';
-import { TRANSIENT_KEY } from './queryKeys';
-
-/** 20 ad groups over two days of up to 25 hours fit in one page of 1,000 rows. */
-const MAX_SINGLE_REPORT_AD_GROUP_COUNT = 20;
-const QUERY_SETTINGS: QuerySettings = { maxAgeMs: 0, priority: 'background' };
-
-interface AccountActivity {
-  todayMetrics: AccountMetrics;
-  /** Yesterday's and today's rows, each with `campaignId` and `hourStartMs`. Several rows can share both. */
-  hourlyRows: ReportRow[];
-}
+import { createFundingQuery, createStructureQuery } from './entityQueries';
+import type { AccountActivity } from './fetchActivity';
+import { fetchHourlyActivity, fetchTodayActivity } from './fetchActivity';
+import { storeTodayMetrics } from './storeTodayMetrics';
 
 export interface AccountSnapshot extends AccountState, AccountActivity {
   accountDate: string;
 }
 
-function createActivityQuery(runtime: Runtime, account: AdAccount, adGroupCount: number): DatedQuery<AccountActivity> {
-  return createQuery(runtime, {
-    ...QUERY_SETTINGS,
-    account,
-    key: [TRANSIENT_KEY, 'activity'],
-    async fetchValue({ api, today, readOptions }) {
-      const fetchRows = (dayCount: number, breakdowns: ReportBreakdown[]): Promise<ReportRow[]> =>
-        api.fetchReport(account, { window: getTrailingWindow(today, dayCount), breakdowns }, readOptions);
+interface SnapshotOptions {
+  /** Cached entities and totals up to this age are reused. */
+  maxAgeMs?: number;
+  /** Only the alert rules read hourly rows. They are never cached. */
+  includeHourlyRows?: boolean;
+}
 
-      if (adGroupCount > MAX_SINGLE_REPORT_AD_GROUP_COUNT) {
-        const [hourlyRows, todayRows] = await Promise.all([
-          fetchRows(2, ['campaign', 'hour']),
-          fetchRows(1, ['campaign', 'adGroup']),
-        ]);
-        return { hourlyRows, todayMetrics: sumAccountMetrics(todayRows) };
-      }
-      const hourlyRows = await fetchRows(2, ['campaign', 'adGroup', 'hour']);
-      const todayStartMs = getDayStartMs(today, account.timeZone);
-      const todayRows = hourlyRows.filter((row) => (row.hourStartMs ?? 0) >= todayStartMs);
-      return { hourlyRows, todayMetrics: sumAccountMetrics(todayRows) };
-    },
-  });
+async function fetchFundingStatus(runtime: Runtime, account: AdAccount): Promise<FundingStatus | null> {
+  const [result] = await Promise.allSettled([
+    runtime.queryClient.fetchQuery(createFundingQuery(runtime, account, 'background')),
+  ]);
+  return result.status === 'fulfilled' ? result.value.value : 'deferred';
 }
 
 /**
- * Fetches everything that the alerts need for one account, at background priority: one report for up to 20 ad groups,
- * and two above that. It rejects when the session ends.
+ * Fetches and caches one account's state at background priority, for the all-accounts view and the background check.
+ * It rejects when the session ends.
  */
-export async function fetchAccountSnapshot(runtime: Runtime, account: AdAccount): Promise<AccountSnapshot> {
+export async function fetchAccountSnapshot(
+  runtime: Runtime,
+  account: AdAccount,
+  { maxAgeMs = 0, includeHourlyRows = false }: SnapshotOptions = {},
+): Promise<AccountSnapshot> {
   const { signal } = requireSession(runtime).abortController;
-
-  const { value: structure } = await runtime.queryClient.fetchQuery(
-    createStructureQuery(runtime, account, QUERY_SETTINGS),
-  );
-  assertNotAborted(signal);
-  const activityQuery = createActivityQuery(runtime, account, structure.adGroups.length);
-  // The cache would otherwise retain about 1,000 hourly rows per account, which only this check reads.
-  const activity = await runtime.queryClient.fetchQuery({ ...activityQuery, gcTime: 0 });
-  assertNotAborted(signal);
-  const todayMetrics = { ...activity, value: activity.value.todayMetrics };
-  storeTodayMetrics(runtime, account, todayMetrics);
-
-  const fundingStatus = await fetchFundingStatusIfNeeded(runtime, account, structure, todayMetrics);
+  const pendingStructure = runtime.queryClient
+    .fetchQuery(createStructureQuery(runtime, account, { maxAgeMs, priority: 'background' }))
+    .then(({ value }) => {
+      assertNotAborted(signal);
+      return value;
+    });
+  const [structure, activity] = await Promise.all([
+    pendingStructure,
+    includeHourlyRows
+      ? pendingStructure.then(({ adGroups }) => fetchHourlyActivity(runtime, account, adGroups.length))
+      : fetchTodayActivity(runtime, account, maxAgeMs),
+  ]);
   assertNotAborted(signal);
   const { accountDate, fetchedAtMs, value } = activity;
+  storeTodayMetrics(runtime, account, { accountDate, fetchedAtMs, value: value.todayMetrics });
+
+  const needsFunding = shouldCheckFunding(structure, value.todayMetrics, fetchedAtMs);
+  const fundingStatus = needsFunding ? await fetchFundingStatus(runtime, account) : null;
+  assertNotAborted(signal);
   return { ...value, account, structure, fundingStatus, accountDate, fetchedAtMs };
 }

@@ -7,7 +7,7 @@ import { selectIsOffline } from '@/lib/runtime/appState';
 import type { Runtime } from '@/lib/runtime/runtime';
 
 import { restoreQueries } from './cachePersistence';
-import { fetchSummarySources } from './fetchSummarySources';
+import { fetchAccountSnapshot } from './fetchAccountSnapshot';
 import { readAccountSummary, subscribeToAccountChanges } from './readAccountSummary';
 import { waitForRunningCheck } from './runningChecks';
 
@@ -57,7 +57,7 @@ export async function loadAccountSummaries(
     if (session) await waitForRunningCheck(session);
     const state = runtime.store.getState();
     if (signal.aborted || state.session !== session || selectIsOffline(state)) return;
-    await fetchSummarySources(runtime, account, maxAgeMs).catch((error: Error) => {
+    await fetchAccountSnapshot(runtime, account, { maxAgeMs }).catch((error: Error) => {
       errorsByAccountId.set(account.id, error);
     });
     reportSummary(account.id);

@@ -19,7 +19,7 @@ export async function checkAccount(runtime: Runtime, session: Session, account: 
   const { signal } = session.abortController;
   const storedBaseline = getStoredBaseline(account.id);
 
-  const checked = await fetchAccountSnapshot(runtime, account);
+  const checked = await fetchAccountSnapshot(runtime, account, { includeHourlyRows: true });
   const [baseline, settings, permissionStatus] = await Promise.all([
     readStoredValue(database, storedBaseline),
     getAlertSettingsStore(runtime, session).loadSettings(),
