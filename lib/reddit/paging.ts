@@ -9,7 +9,7 @@ import type { RedditRequest, SendRequest } from './sendRequest';
 const MAX_PAGE_SIZE = 1000;
 const MAX_PAGE_COUNT = 200;
 /** Validating a full page in one task would delay touches and other responses by several frames. */
-const VALIDATION_BATCH_SIZE = 200;
+const VALIDATION_BATCH_SIZE = 100;
 
 interface Page<Item> {
   items: Item[];
