@@ -29,13 +29,15 @@ interface RowGroupItemProps {
 /** One row's slice of a `RowGroup`, for virtualized lists, whose rows have no common parent. */
 export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps): ReactElement {
   return (
-    <Card isPadded={false} style={[!isFirst && styles.joinedAbove, !isLast && styles.joinedBelow]}>
+    <Card isPadded={false} style={[styles.item, !isFirst && styles.joinedAbove, !isLast && styles.joinedBelow]}>
       {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  joinedAbove: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  // Neighbours overlap their borders. FlashList ignores a 1 dp difference in height, which would leave a gap.
+  item: { marginBottom: -1 },
+  joinedAbove: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

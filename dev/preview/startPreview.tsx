@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
+import { Appearance } from 'react-native';
 
 import { appLifecycle } from '@/lib/platform/appLifecycle';
 import { createBrowserSession } from '@/lib/platform/browserSession';
@@ -30,7 +31,7 @@ declare global {
     /** A test sets this before the page loads, to use its own servers. */
     pacelightAddresses?: BackendAddresses;
     /** For browser tests and the browser's console. */
-    pacelight: DevApp & PreviewFakes & { runtime: Runtime; router: typeof router };
+    pacelight: DevApp & PreviewFakes & { runtime: Runtime; router: typeof router; appearance: typeof Appearance };
   }
 }
 
@@ -64,7 +65,7 @@ export function startPreview(): void {
     },
   });
 
-  window.pacelight = { ...app, ...fakes, runtime: getRuntime(app.services), router };
+  window.pacelight = { ...app, ...fakes, runtime: getRuntime(app.services), router, appearance: Appearance };
   // A browser has no `ErrorUtils`, through which a phone reports uncaught errors.
   window.addEventListener('error', ({ error }) => void app.services.crashReporter.reportError(error, 'global'));
 

@@ -38,7 +38,8 @@ export async function applyVariant(page: Page, cdpSession: CDPSession, variant: 
   const { phone, colorScheme, fontScale = 1 } = variant;
   await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
   await page.setViewportSize(phone.viewport);
-  await page.emulateMedia({ colorScheme });
+  // With `emulateMedia`, Chromium drops the change event when a render reads the media query first.
+  await page.evaluate(`pacelight.appearance.setColorScheme('${colorScheme}')`);
   await emulateFontScale(page, fontScale);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   if (fontScale === 1) return;

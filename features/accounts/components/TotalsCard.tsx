@@ -49,7 +49,12 @@ export function TotalsCard({ checks, progress, dataStatus }: TotalsCardProps): R
             {spendMicro === null ? (
               <Skeleton isOnInverse width={96} height={20} />
             ) : (
-              <Text variant="statistic" color="textOnInverse" numberOfLines={1} adjustsFontSizeToFit>
+              <Text
+                variant={totals.length > 2 ? 'metric' : 'statistic'}
+                color="textOnInverse"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {formatMoney(spendMicro, currency, locale)}
               </Text>
             )}

@@ -10,7 +10,7 @@ import { SPACING } from '@/constants/spacing';
 import type { ReportRow } from '@/core/adsApi';
 import type { Loadable, Loaded } from '@/core/loadable';
 import type { DailyPoint } from '@/core/trend';
-import { SpendChanges } from '@/features/home/components/SpendChanges';
+import { SpendChanges, SpendChangesSkeleton } from '@/features/home/components/SpendChanges';
 import { useFormatters } from '@/hooks/useFormatters';
 
 const BAR_COUNT = 7;
@@ -77,7 +77,7 @@ export function SpendCardSkeleton(): ReactElement {
       <Card variant="inverse" style={styles.card}>
         <Skeleton isOnInverse width={96} height={16} />
         <Skeleton isOnInverse width={190} height={36} style={styles.skeletonAmount} />
-        <Skeleton isOnInverse width="80%" height={16} />
+        <SpendChangesSkeleton />
         <View style={[styles.chart, styles.skeletonBars]}>
           {SKELETON_BAR_HEIGHTS.map((height) => (
             <Skeleton key={height} isOnInverse height={height} style={styles.skeletonBar} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
@@ -82,6 +83,16 @@ export function SpendChanges({ dailyTotals, hourlyTotals }: SpendChangesProps): 
       {sameTimeChangePct !== null && (
         <SpendChange changePct={sameTimeChangePct} baseline="this time yesterday" color="accentOnInverse" />
       )}
+    </View>
+  );
+}
+
+/** Has the two changes' usual widths, so that it wraps where they do. */
+export function SpendChangesSkeleton(): ReactElement {
+  return (
+    <View style={styles.changes}>
+      <Skeleton isOnInverse width={116} height={16} />
+      <Skeleton isOnInverse width={166} height={16} />
     </View>
   );
 }
