@@ -96,6 +96,8 @@ export function createEndpoint(
     // The timer starts before the reply is computed, so that the computation does not add to the latency.
     const delayMs = state.behavior.latencyMs + (rule?.type === 'delay' ? rule.delayMs : 0);
     const delay = delayMs > 0 ? sleep(delayMs, undefined, { ref: false }) : undefined;
+    // The request's half of the round trip passes first, so that the computation delays no parallel request's timer.
+    if (state.behavior.latencyMs > 0) await sleep(state.behavior.latencyMs / 2, undefined, { ref: false });
     const url = parseUrl(request);
     const { params, headers, body } = request;
     const reply = computeReply(rule, policy, url, () =>
