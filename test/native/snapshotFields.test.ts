@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { z } from 'zod/v3';
+
 import { NOT_CONNECTED_SNAPSHOT, widgetSnapshotSchema } from '@/core/widgetSnapshot';
 
 const swiftSource = readFileSync(path.resolve(__dirname, '../../targets/widget/WidgetSnapshot.swift'), 'utf8');
@@ -13,9 +15,10 @@ function getSwiftType(schema) {
   if (schema === figuresSchema) return 'WidgetFigures';
   if (schema === itemSchema) return 'WidgetItem';
   if (schema === iconSchema) return 'WidgetIcon';
-  if (schema.type === 'nullable') return `${getSwiftType(schema.unwrap())}?`;
-  if (schema.type === 'array') return `[${getSwiftType(schema.element)}]`;
-  return { string: 'String', number: 'Double' }[schema.type];
+  if (schema instanceof z.ZodNullable) return `${getSwiftType(schema.unwrap())}?`;
+  if (schema instanceof z.ZodArray) return `[${getSwiftType(schema.element)}]`;
+  if (schema instanceof z.ZodString) return 'String';
+  return schema instanceof z.ZodNumber ? 'Double' : undefined;
 }
 
 function readDeclarationBody(name) {
