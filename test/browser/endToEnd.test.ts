@@ -27,6 +27,8 @@ async function openAdGroup(page) {
   await page.getByRole('tab', { name: 'Campaigns' }).click();
   await page.getByRole('button', { name: 'Spring Sale' }).click();
   await page.getByRole('button', { name: 'Coffee lovers' }).click();
+  // The campaign's screen has an Edit button too, and is visible until the navigation commits.
+  await page.getByRole('heading', { name: 'Coffee lovers' }).waitFor();
 }
 
 test('a user signs in through the simulator and the emulators, and reaches an ad', async () => {
