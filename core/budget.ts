@@ -10,6 +10,10 @@ export function isBudgetNearlySpent(spendMicro: number, budgetMicro: number, thr
   return budgetMicro > 0 && spendMicro * 100 >= budgetMicro * thresholdPct;
 }
 
+export function hasBudget({ dailyBudgetMicro, lifetimeBudgetMicro }: BudgetHolder): boolean {
+  return dailyBudgetMicro !== null || lifetimeBudgetMicro !== null;
+}
+
 export function getHolderMetrics({ type, id }: BudgetHolder, metrics: AccountMetrics): Metrics {
   return (type === 'campaign' ? metrics.byCampaignId : metrics.byAdGroupId)[id] ?? ZERO_METRICS;
 }

@@ -1,6 +1,7 @@
 import type { AmountField, Entity, EntityChanges } from '@/core/entities';
 import { assertNotAborted, hasErrorCode } from '@/core/requestError';
 import type { AdsApi } from '@/core/adsApi';
+import { listChangedFields } from '@/lib/reddit/entityChanges';
 
 export type WriteOutcome =
   | { kind: 'applied' }
@@ -29,10 +30,6 @@ interface WriteResult {
 }
 
 type WritableValues = { [Field in keyof EntityChanges]?: EntityChanges[Field] | null };
-
-function listChangedFields(changes: EntityChanges): (keyof EntityChanges)[] {
-  return Object.keys(changes) as (keyof EntityChanges)[];
-}
 
 function hasSameValues(first: WritableValues, second: WritableValues, fields: (keyof EntityChanges)[]): boolean {
   return fields.every((field) => first[field] === second[field]);

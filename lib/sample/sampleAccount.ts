@@ -1,3 +1,4 @@
+import { MICRO_PER_UNIT } from '@/core/currency';
 import { addCalendarDays, getAccountDate, getDayStartMs, HOUR_MS } from '@/core/dates';
 import type { Ad, AdAccount, AdGroup, BudgetHolder, Campaign, Entity } from '@/core/entities';
 
@@ -36,7 +37,6 @@ export interface SampleAccount {
   ads: SampleAd[];
 }
 
-const MICRO_PER_UNIT = 1_000_000;
 const EDIT_HOUR = 10;
 
 export function createSampleId(name: string): string {

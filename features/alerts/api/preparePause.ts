@@ -1,5 +1,6 @@
 import { DAY_MS } from '@/core/dates';
 import type { Entity, EntityRef } from '@/core/entities';
+import { runInForeground } from '@/core/runInForeground';
 import type { NotificationResponse } from '@/core/services/alerts';
 import type { AppLifecycle } from '@/core/services/platform';
 import { claimAlertKey } from '@/lib/alerts/alertLog';
@@ -17,14 +18,7 @@ interface PausePreparation {
 
 /** The response arrives while the operating system is still bringing the app forward. */
 function waitForForeground(appLifecycle: AppLifecycle): Promise<void> {
-  return new Promise((resolve) => {
-    if (appLifecycle.isInForeground()) return resolve();
-    const unsubscribe = appLifecycle.onChange((isInForeground) => {
-      if (!isInForeground) return;
-      unsubscribe();
-      resolve();
-    });
-  });
+  return new Promise((resolve) => runInForeground(appLifecycle, resolve));
 }
 
 /** Android delivers a launch response again when the app is restored from the recents list, so each one is claimed. */

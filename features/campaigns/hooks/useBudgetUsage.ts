@@ -1,6 +1,6 @@
 import { useSelectedAccount } from '@/contexts/SelectedAccountContext';
 import { useRuntime } from '@/contexts/ServicesContext';
-import { getHolderMetrics } from '@/core/budget';
+import { getHolderMetrics, hasBudget } from '@/core/budget';
 import type { BudgetHolder } from '@/core/entities';
 import type { Loadable } from '@/core/loadable';
 import { mapLoadable } from '@/core/loadable';
@@ -27,10 +27,6 @@ interface BudgetUsage {
   daily: DailyBudgetUsage | null;
   /** A lifetime budget or a spend cap. Reddit allows only one of them. */
   lifetime: LifetimeLimitUsage | null;
-}
-
-function hasBudget({ dailyBudgetMicro, lifetimeBudgetMicro }: BudgetHolder): boolean {
-  return dailyBudgetMicro !== null || lifetimeBudgetMicro !== null;
 }
 
 export function useBudgetUsage(entity: BudgetHolder, ancestors: readonly BudgetHolder[]): BudgetUsage {

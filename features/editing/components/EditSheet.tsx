@@ -6,9 +6,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { Text } from '@/components/Text';
 import { useSelectedAccount } from '@/contexts/SelectedAccountContext';
+import { hasBudget } from '@/core/budget';
 import type { BudgetHolder } from '@/core/entities';
 
-import { ENTITY_NOUNS, findEditableHolder, hasBudget } from '../core/amountFields';
+import { ENTITY_NOUNS, findEditableHolder } from '../core/amountFields';
 import { useAmountEditor } from '../hooks/useAmountEditor';
 import { useHolderSpend } from '../hooks/useHolderSpend';
 import { AmountForm } from './AmountForm';

@@ -1,3 +1,4 @@
+import { hasBudget } from '@/core/budget';
 import type { AmountField, BidType, BudgetHolder, Entity } from '@/core/entities';
 
 export const ENTITY_NOUNS: Record<BudgetHolder['type'], string> = { campaign: 'campaign', adGroup: 'ad group' };
@@ -22,10 +23,6 @@ export function getFieldLabel(entity: BudgetHolder, field: AmountField): string 
 export function getAmountMicro(entity: BudgetHolder, field: AmountField): number | null {
   if (field === 'spendCapMicro') return entity.type === 'campaign' ? entity.spendCapMicro : null;
   return entity[field];
-}
-
-export function hasBudget(entity: BudgetHolder): boolean {
-  return entity.dailyBudgetMicro !== null || entity.lifetimeBudgetMicro !== null;
 }
 
 /** Lists the amounts that `entity` holds, the budget first. Reddit allows no spend cap beside a lifetime budget. */

@@ -1,8 +1,9 @@
+import { hasBudget } from '@/core/budget';
 import { getDisplayStatus, isExpectedToDeliver } from '@/core/displayStatus';
 import type { AccountStructure, AdGroup, BudgetHolder, Campaign, Entity } from '@/core/entities';
 import type { Formatters } from '@/core/formatters';
 
-import { ENTITY_NOUNS, getFieldLabel, hasBudget } from './amountFields';
+import { ENTITY_NOUNS, getFieldLabel } from './amountFields';
 
 const BUDGET_FIELDS = ['dailyBudgetMicro', 'lifetimeBudgetMicro'] as const;
 

@@ -1,21 +1,11 @@
 import { useRuntime, useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
-import type { AppLifecycle } from '@/core/services/platform';
+import { runInForeground } from '@/core/runInForeground';
 import { useHaptics } from '@/hooks/useHaptics';
 import type { WriteOutcome, WriteRequest } from '@/lib/queries/sendWrite';
 import { submitWrite } from '@/lib/queries/submitWrite';
 
 import { describeAppliedWrite, describeFailedWrite } from '../core/writeMessages';
-
-/** A toast that appears in the background would expire before the user returns. */
-function runInForeground(appLifecycle: AppLifecycle, callback: () => void): void {
-  if (appLifecycle.isInForeground()) return callback();
-  const unsubscribe = appLifecycle.onChange((isInForeground) => {
-    if (!isInForeground) return;
-    unsubscribe();
-    callback();
-  });
-}
 
 /** Returns a function that shows the toast and plays the haptic of an outcome, also after the caller has unmounted. */
 export function useWriteFeedback(): (request: WriteRequest, outcome: WriteOutcome) => void {
@@ -25,6 +15,7 @@ export function useWriteFeedback(): (request: WriteRequest, outcome: WriteOutcom
 
   return (request, outcome) => {
     if (outcome.kind === 'discarded') return;
+    // A toast that appears in the background would expire before the user returns.
     runInForeground(appLifecycle, () => {
       if (outcome.kind === 'applied') {
         haptics.playSuccess();
